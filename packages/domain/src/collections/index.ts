@@ -1,0 +1,42 @@
+import type { InferType } from 'yup';
+import type { Timestamp } from '../dates';
+import { goalCollections } from '../goals/schemas';
+import { moodCollections } from '../mood/schemas';
+import { profileCollections } from '../profile/schemas';
+import type { CollectionDefinition } from '../validation';
+import { waterCollections } from '../water/schemas';
+
+/** Rises when a release adds a collection, a field or an enum value. */
+export const SCHEMA_VERSION = 1;
+
+const COLLECTIONS = {
+  ...goalCollections,
+  ...moodCollections,
+  ...profileCollections,
+  ...waterCollections,
+};
+
+export type CollectionName = keyof typeof COLLECTIONS;
+
+export type RecordData<Name extends CollectionName> = InferType<
+  (typeof COLLECTIONS)[Name]['schema']
+>;
+
+export type RecordMetadata = {
+  id: string;
+  createdAt: Timestamp;
+  updatedAt: Timestamp;
+};
+
+export type StoredRecord<Name extends CollectionName> = RecordData<Name> & RecordMetadata;
+
+export function isCollectionName(name: string): name is CollectionName {
+  return Object.hasOwn(COLLECTIONS, name);
+}
+
+export const COLLECTION_NAMES: readonly CollectionName[] =
+  Object.keys(COLLECTIONS).filter(isCollectionName);
+
+export function getCollectionDefinition(name: CollectionName): CollectionDefinition {
+  return COLLECTIONS[name];
+}

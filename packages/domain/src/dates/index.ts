@@ -1,0 +1,4 @@
+export * from './format-date';
+export * from './local-date';
+export * from './local-time';
+export * from './period';

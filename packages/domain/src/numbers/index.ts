@@ -1,0 +1,3 @@
+export * from './arithmetic';
+export * from './format-number';
+export * from './parse-number';

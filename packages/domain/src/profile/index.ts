@@ -1,0 +1,3 @@
+export * from './daily-goals';
+export * from './resolve-profile';
+export * from './schemas';

@@ -1,0 +1,3 @@
+export * from './collection-definition';
+export * from './field-schemas';
+export * from './input-schemas';

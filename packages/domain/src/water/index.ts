@@ -1,0 +1,3 @@
+export * from './quick-volumes';
+export * from './schemas';
+export * from './water-totals';
