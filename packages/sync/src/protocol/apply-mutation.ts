@@ -1,0 +1,48 @@
+import type { Timestamp } from '@all-one/domain/dates';
+import type { JsonObject, Operation, RejectionCode } from './messages';
+
+/** A record's data, null for a tombstone, or undefined when the path was never written. */
+export type RecordState = JsonObject | null | undefined;
+
+export type ApplyResult =
+  | { status: 'changed'; data: JsonObject | null }
+  | { status: 'unchanged' }
+  | { status: 'rejected'; code: RejectionCode };
+
+function buildChangedResult(fields: JsonObject, timestamp: Timestamp): ApplyResult {
+  const data: JsonObject = {};
+  for (const [field, value] of Object.entries(fields)) {
+    if (value !== null && value !== undefined) data[field] = value;
+  }
+  return {
+    status: 'changed',
+    data: { ...data, createdAt: data.createdAt ?? timestamp, updatedAt: timestamp },
+  };
+}
+
+/** The effect of one mutation on one record. The phone and the server both use it. */
+export function applyMutation(
+  state: RecordState,
+  mutation: Operation & { timestamp: Timestamp },
+): ApplyResult {
+  const { timestamp } = mutation;
+  switch (mutation.operation) {
+    case 'set':
+      return buildChangedResult(mutation.data, timestamp);
+    case 'create':
+      return state === undefined
+        ? buildChangedResult(mutation.data, timestamp)
+        : { status: 'unchanged' };
+    case 'remove':
+      return { status: 'changed', data: null };
+    case 'update':
+      if (!state) return { status: 'rejected', code: 'record_not_found' };
+      return buildChangedResult({ ...state, ...mutation.data }, timestamp);
+    case 'increment': {
+      if (!state) return { status: 'rejected', code: 'record_not_found' };
+      const value = state[mutation.field];
+      if (typeof value !== 'number') return { status: 'rejected', code: 'invalid_record' };
+      return buildChangedResult({ ...state, [mutation.field]: value + mutation.amount }, timestamp);
+    }
+  }
+}

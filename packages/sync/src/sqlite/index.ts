@@ -1,0 +1,4 @@
+export type { LocalSetting, LocalSettings } from './local-settings';
+export * from './open-local-database';
+export type { SqlConnection, SqlValue } from './sql-connection';
+export type { QueueState } from './sync-storage';

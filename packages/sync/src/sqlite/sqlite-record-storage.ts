@@ -1,0 +1,93 @@
+import type { JsonObject, Mutation, RecordKey } from '../protocol';
+import {
+  getIndexValues,
+  matchesSearch,
+  type RecordRow,
+  type RecordStorage,
+  type UntypedQuery,
+  type UntypedRecord,
+} from '../store';
+import { buildQuerySource } from './query-sql';
+import {
+  formatPlaceholders,
+  runTransaction,
+  selectSingleRow,
+  type SqlConnection,
+  type SqlValue,
+} from './sql-connection';
+
+const NO_LIMIT = -1;
+
+export interface SerializedRow extends RecordKey {
+  data: string | null;
+}
+
+export function parseRow({ collection, id, data }: SerializedRow): RecordRow {
+  return { collection, id, data: data === null ? null : (JSON.parse(data) as JsonObject) };
+}
+
+function toColumnValues({ collection, id, data }: RecordRow): SqlValue[] {
+  const { date, sortTime, parentId } = getIndexValues(collection, data ?? {});
+  return [collection, id, date, sortTime, parentId, data && JSON.stringify(data)];
+}
+
+/** Each method is one statement however many rows it handles, because every call crosses to native code. */
+export class SqliteRecordStorage implements RecordStorage {
+  constructor(private readonly connection: SqlConnection) {}
+
+  async readRows(keys: readonly RecordKey[]): Promise<RecordRow[]> {
+    const rows = await this.connection.selectRows<SerializedRow>(
+      `SELECT records.collection, records.id, records.data FROM json_each(?) AS keys
+       CROSS JOIN records ON records.collection = keys.value ->> 0 AND records.id = keys.value ->> 1`,
+      [JSON.stringify(keys.map(({ collection, id }) => [collection, id]))],
+    );
+    return rows.map(parseRow);
+  }
+
+  async queryRecords(collection: string, query: UntypedQuery): Promise<UntypedRecord[]> {
+    const source = buildQuerySource(collection, query);
+    const direction = query.order === 'descending' ? 'DESC' : 'ASC';
+    // SQLite folds the case of ASCII letters only, so text search and its limit run in JavaScript.
+    const sqlLimit = query.search ? NO_LIMIT : (query.limit ?? NO_LIMIT);
+    const rows = await this.connection.selectRows<{ id: string; data: string }>(
+      `SELECT id, data ${source.sql} ORDER BY date ${direction}, sort_time ${direction}, id ${direction} LIMIT ?`,
+      [...source.parameters, sqlLimit],
+    );
+    return rows
+      .map(({ id, data }) => Object.assign(JSON.parse(data) as JsonObject, { id }))
+      .filter((record) => matchesSearch(record, query))
+      .slice(0, query.limit);
+  }
+
+  async countRecords(collection: string, query: UntypedQuery): Promise<number> {
+    const source = buildQuerySource(collection, query);
+    const row = await selectSingleRow<{ count: number }>(
+      this.connection,
+      `SELECT count(*) AS count ${source.sql}`,
+      source.parameters,
+    );
+    return row.count;
+  }
+
+  async writeRows(rows: readonly RecordRow[]): Promise<void> {
+    if (rows.length === 0) return;
+    const values = rows.map(toColumnValues);
+    await this.connection.runStatement(
+      `INSERT OR REPLACE INTO records (collection, id, date, sort_time, parent_id, data) VALUES ${formatPlaceholders(values)}`,
+      values.flat(),
+    );
+  }
+
+  async appendMutations(mutations: readonly Mutation[]): Promise<void> {
+    if (mutations.length === 0) return;
+    const values = mutations.map((mutation) => [mutation.path, JSON.stringify(mutation)]);
+    await this.connection.runStatement(
+      `INSERT INTO pending_mutations (path, mutation) VALUES ${formatPlaceholders(values)}`,
+      values.flat(),
+    );
+  }
+
+  runTransaction<Result>(callback: () => Promise<Result>): Promise<Result> {
+    return runTransaction(this.connection, callback);
+  }
+}

@@ -1,0 +1,7 @@
+export * from './data-store';
+export * from './local-data-store';
+export { WriteRejectedError } from './plan-writes';
+export * from './query';
+export * from './record-storage';
+export * from './subscription-registry';
+export * from './writes';
