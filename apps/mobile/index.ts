@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/app';
+import { createServices } from './src/create-services';
+import { createDeviceServices } from './src/platform/create-device-services';
+
+const services = createServices(createDeviceServices(process.env.EXPO_PUBLIC_API_URL), {
+  signInButtonLabel: process.env.EXPO_PUBLIC_SIGN_IN_LABEL,
+});
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,5 @@
+export type SignInRoutes = {
+  Welcome: undefined;
+  SignInEmail: { email: string } | undefined;
+  SignInCode: { email: string };
+};

@@ -1,0 +1,3 @@
+export { waterScreens } from './screens';
+export { WaterGoalSheet } from './water-goal-sheet';
+export { WaterTile } from './water-tile';

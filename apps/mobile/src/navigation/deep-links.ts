@@ -1,0 +1,14 @@
+import type { Routes } from './routes';
+
+export const LINK_PREFIX = 'allone://';
+
+export const LINK_PATHS = {
+  Home: '',
+  Water: 'water',
+} satisfies Partial<Record<keyof Routes, string>>;
+
+export type LinkedRoute = keyof typeof LINK_PATHS;
+
+export function buildDeepLink(route: LinkedRoute): string {
+  return LINK_PREFIX + LINK_PATHS[route];
+}

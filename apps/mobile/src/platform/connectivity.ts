@@ -1,0 +1,11 @@
+import NetInfo from '@react-native-community/netinfo';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export function createConnectionStore(): StoreApi<boolean> {
+  // The default reachability probe polls a Google host. Failed sync requests detect the same condition.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const isConnected = createStore<boolean>(() => true);
+  // isConnected is null while the state is unknown.
+  NetInfo.addEventListener((state) => isConnected.setState(state.isConnected !== false));
+  return isConnected;
+}

@@ -1,0 +1,17 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import type { DatabaseFiles } from '../services/device-services';
+
+export const databaseFiles: DatabaseFiles = {
+  async openDatabase(fileName) {
+    const database = await openDatabaseAsync(fileName);
+    return {
+      executeScript: (sql) => database.execAsync(sql),
+      async runStatement(sql, parameters) {
+        await database.runAsync(sql, parameters);
+      },
+      selectRows: (sql, parameters) => database.getAllAsync(sql, parameters),
+      close: () => database.closeAsync(),
+    };
+  },
+  deleteDatabase: (fileName) => deleteDatabaseAsync(fileName),
+};

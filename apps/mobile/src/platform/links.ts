@@ -1,0 +1,11 @@
+import { Linking } from 'react-native';
+import type { Links } from '../services/device-services';
+
+export const links: Links = {
+  getInitialUrl: () => Linking.getInitialURL(),
+  subscribe(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+  openAppSettings: () => Linking.openSettings(),
+};

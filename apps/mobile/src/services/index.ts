@@ -1,0 +1,11 @@
+export { ServicesContext, SessionContext, useServices, useSession } from './contexts';
+export type * from './device-services';
+export * from './profile-provider';
+export type * from './services';
+export type * from './session-manager';
+export * from './today-provider';
+export * from './use-commit-writes';
+export * from './use-daily-goal';
+export * from './use-device-state';
+export * from './use-records';
+export * from './use-update-profile';

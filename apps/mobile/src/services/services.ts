@@ -1,0 +1,11 @@
+import type { AuthService } from '@all-one/sync/client';
+import type { DeviceServices } from './device-services';
+import type { SessionManager } from './session-manager';
+import type { SnackbarService } from './snackbar-service';
+
+export interface Services extends DeviceServices {
+  authService: AuthService;
+  sessionManager: SessionManager;
+  snackbar: SnackbarService;
+  signInButtonLabel: string;
+}

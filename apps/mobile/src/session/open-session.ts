@@ -1,0 +1,59 @@
+import { startSyncScheduler, SyncClient } from '@all-one/sync/client';
+import { openLocalDatabase } from '@all-one/sync/sqlite';
+import type { DeviceServices } from '../services/device-services';
+import type { Credentials, Session } from '../services/session-manager';
+
+export interface OpenSession extends Session {
+  replaceToken(token: string): Promise<void>;
+  close(): Promise<void>;
+}
+
+export function getDatabaseFileName(uid: string): string {
+  return `records-${uid}.db`;
+}
+
+/** Opens the user's database and starts syncing it. */
+export async function openSession(
+  services: DeviceServices,
+  credentials: Credentials,
+): Promise<OpenSession> {
+  const { apiClient, clock, createId, reportError, databaseFiles, isConnected, isForeground } =
+    services;
+  const { uid, email } = credentials;
+  const connection = await databaseFiles.openDatabase(getDatabaseFileName(uid));
+  const database = await openLocalDatabase({ uid, connection, clock, createId }).catch(
+    async (error: unknown) => {
+      await connection.close();
+      throw error;
+    },
+  );
+  const syncClient = new SyncClient({ credentials, apiClient, database, reportError });
+
+  function syncIfTrue(value: boolean): void {
+    if (value) void syncClient.syncNow();
+  }
+
+  const unsubscribers = [
+    startSyncScheduler(syncClient, database),
+    isConnected.subscribe(syncIfTrue),
+    isForeground.subscribe(syncIfTrue),
+  ];
+
+  return {
+    uid,
+    email,
+    dataStore: database.dataStore,
+    localSettings: database.localSettings,
+    queueState: database.queueState,
+    syncStatus: syncClient.status,
+    syncNow: () => syncClient.syncNow(),
+    acknowledgeRejections: (rejectionCount) =>
+      database.syncStorage.acknowledgeRejections(rejectionCount),
+    replaceToken: (token) => syncClient.replaceToken(token),
+    async close() {
+      for (const unsubscribe of unsubscribers) unsubscribe();
+      await syncClient.stop();
+      await database.close();
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export * from './choice-sheets';
+export * from './confirm-dialog';
+export * from './sheet';

@@ -1,0 +1,44 @@
+import { createApiClient } from '@all-one/sync/client';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createForegroundStore } from '../../apps/mobile/src/platform/app-state';
+import { databaseFiles } from '../../apps/mobile/src/platform/database-files';
+import { createDeviceLocaleStore } from '../../apps/mobile/src/platform/device-locale';
+import { toasts } from '../../apps/mobile/src/platform/toasts';
+import type { DeviceServices, SecureStorage } from '../../apps/mobile/src/services/device-services';
+import { FakeHaptics } from '../fakes/fake-haptics';
+import { FakeLinks } from '../fakes/fake-links';
+
+const secureStorage: SecureStorage = {
+  getItem: (key) => Promise.resolve(localStorage.getItem(key)),
+  setItem: (key, value) => Promise.resolve(localStorage.setItem(key, value)),
+  deleteItem: (key) => Promise.resolve(localStorage.removeItem(key)),
+};
+
+function createConnectionStore(): StoreApi<boolean> {
+  const isConnected = createStore<boolean>(() => navigator.onLine);
+  for (const eventName of ['online', 'offline'])
+    addEventListener(eventName, () => isConnected.setState(navigator.onLine));
+  return isConnected;
+}
+
+/** The real adapters where a browser can run them, and fakes for the phone's hardware. */
+export function createBrowserServices(): DeviceServices {
+  // The end-to-end tests and benchmarks set apiUrl, because their server's port is not known at build time.
+  const apiUrl =
+    localStorage.getItem('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000';
+  const isForeground = createForegroundStore();
+  return {
+    apiClient: createApiClient(apiUrl, fetch),
+    clock: { now: () => new Date() },
+    createId: () => crypto.randomUUID(),
+    reportError: console.error,
+    databaseFiles,
+    secureStorage,
+    deviceLocale: createDeviceLocaleStore(isForeground),
+    isForeground,
+    isConnected: createConnectionStore(),
+    haptics: new FakeHaptics(),
+    toasts,
+    links: new FakeLinks(),
+  };
+}

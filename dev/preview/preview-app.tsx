@@ -1,0 +1,18 @@
+import { Toaster } from 'burnt/web';
+import type { ReactNode } from 'react';
+import { App } from '../../apps/mobile/src/app';
+import { createServices } from '../../apps/mobile/src/create-services';
+import { createBrowserServices } from './create-browser-services';
+
+const services = createServices(createBrowserServices(), {
+  signInButtonLabel: process.env.EXPO_PUBLIC_SIGN_IN_LABEL,
+});
+
+export function PreviewApp(): ReactNode {
+  return (
+    <>
+      <App services={services} />
+      <Toaster position="top-center" theme="system" />
+    </>
+  );
+}

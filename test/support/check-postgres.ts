@@ -1,0 +1,3 @@
+import { requirePostgres } from '../../dev/postgres/databases';
+
+export const setup = requirePostgres;
