@@ -1,9 +1,27 @@
 import { getTrailingRange, getWeekday, listDates, toLocalDate } from '@all-one/domain/dates';
 import type { Write } from '@all-one/sync/store';
 import { SeededRandom } from './seeded-random';
+import { generateAssignmentHistory } from './assignments';
+import { generateAttendanceHistory } from './attendance';
+import { generateExpenseHistory } from './expenses';
+import { generateGoalHistory } from './goals';
+import { generateHabitHistory } from './habits';
+import { generateMoodHistory } from './mood';
+import { generateStepHistory } from './steps';
 import { generateWaterHistory } from './water';
+import { generateWorkoutHistory } from './workouts';
 
-const GENERATORS = [generateWaterHistory];
+const GENERATORS = [
+  generateAssignmentHistory,
+  generateAttendanceHistory,
+  generateExpenseHistory,
+  generateGoalHistory,
+  generateHabitHistory,
+  generateMoodHistory,
+  generateStepHistory,
+  generateWaterHistory,
+  generateWorkoutHistory,
+];
 
 /** By weekday, from Sunday. */
 const WORKOUT_PROBABILITIES = [0.25, 0.7, 0.3, 0.65, 0.3, 0.55, 0.45];

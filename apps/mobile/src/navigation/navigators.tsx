@@ -7,7 +7,17 @@ import {
 import { useMemo, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
 import { HomeScreen } from '../features/home';
 import { signInScreens, WelcomeScreen } from '../features/sign-in';
+import { assignmentScreens } from '../features/assignments';
+import { attendanceScreens } from '../features/attendance';
+import { expenseScreens } from '../features/expenses';
+import { goalScreens } from '../features/goals';
+import { habitScreens } from '../features/habits';
+import { insightScreens } from '../features/insights';
+import { moodScreens } from '../features/mood';
+import { settingsScreens } from '../features/settings';
+import { stepScreens } from '../features/steps';
 import { waterScreens } from '../features/water';
+import { workoutScreens } from '../features/workouts';
 import { useServices } from '../services';
 import { usePalette } from '../ui';
 import { LINK_PATHS, LINK_PREFIX } from './deep-links';
@@ -67,7 +77,17 @@ export function MainNavigator(props: NavigatorProps): ReactNode {
     <StackNavigator linking={linking} {...props}>
       <Stack.Screen name="Home" component={HomeScreen} />
       {signInScreens}
+      {assignmentScreens}
+      {attendanceScreens}
+      {expenseScreens}
+      {goalScreens}
+      {habitScreens}
+      {insightScreens}
+      {moodScreens}
+      {settingsScreens}
+      {stepScreens}
       {waterScreens}
+      {workoutScreens}
     </StackNavigator>
   );
 }

@@ -1,19 +1,31 @@
 import type { InferType } from 'yup';
 import type { Timestamp } from '../dates';
+import type { CollectionDefinition } from '../validation';
+import { assignmentCollections } from '../assignments/schemas';
+import { attendanceCollections } from '../attendance/schemas';
+import { expenseCollections } from '../expenses/schemas';
 import { goalCollections } from '../goals/schemas';
+import { habitCollections } from '../habits/schemas';
 import { moodCollections } from '../mood/schemas';
 import { profileCollections } from '../profile/schemas';
-import type { CollectionDefinition } from '../validation';
+import { stepCollections } from '../steps/schemas';
 import { waterCollections } from '../water/schemas';
+import { workoutCollections } from '../workouts/schemas';
 
 /** Rises when a release adds a collection, a field or an enum value. */
 export const SCHEMA_VERSION = 1;
 
 const COLLECTIONS = {
+  ...assignmentCollections,
+  ...attendanceCollections,
+  ...expenseCollections,
   ...goalCollections,
+  ...habitCollections,
   ...moodCollections,
   ...profileCollections,
+  ...stepCollections,
   ...waterCollections,
+  ...workoutCollections,
 };
 
 export type CollectionName = keyof typeof COLLECTIONS;

@@ -1,0 +1,2 @@
+export const assignmentScreens = null;
+export const AssignmentsTile = (): null => null;

@@ -1,0 +1,3 @@
+export type AssignmentRoutes = {
+  Assignments: undefined;
+};

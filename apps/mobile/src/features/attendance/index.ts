@@ -1,0 +1,2 @@
+export const attendanceScreens = null;
+export const AttendanceTile = (): null => null;

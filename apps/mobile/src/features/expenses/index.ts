@@ -1,0 +1,2 @@
+export const expenseScreens = null;
+export const ExpensesTile = (): null => null;

@@ -1,0 +1,4 @@
+export type ExpenseRoutes = {
+  Expenses: undefined;
+  AddExpense: undefined;
+};

@@ -1,0 +1,2 @@
+export const goalScreens = null;
+export const GoalsTile = (): null => null;

@@ -1,0 +1,3 @@
+export type GoalRoutes = {
+  Goals: undefined;
+};

@@ -1,0 +1,2 @@
+export const habitScreens = null;
+export const HabitsTile = (): null => null;

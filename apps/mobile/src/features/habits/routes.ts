@@ -1,0 +1,3 @@
+export type HabitRoutes = {
+  Habits: undefined;
+};

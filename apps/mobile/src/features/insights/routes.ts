@@ -1,0 +1,3 @@
+export type InsightRoutes = {
+  Insights: undefined;
+};

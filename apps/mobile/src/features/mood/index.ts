@@ -1,0 +1,2 @@
+export const moodScreens = null;
+export const MoodTile = (): null => null;

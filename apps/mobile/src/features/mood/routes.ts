@@ -1,0 +1,3 @@
+export type MoodRoutes = {
+  Mood: undefined;
+};

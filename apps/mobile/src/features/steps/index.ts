@@ -1,0 +1,2 @@
+export const stepScreens = null;
+export const StepsTile = (): null => null;

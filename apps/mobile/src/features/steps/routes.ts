@@ -1,0 +1,3 @@
+export type StepRoutes = {
+  Steps: undefined;
+};

@@ -1,0 +1,2 @@
+export const workoutScreens = null;
+export const WorkoutsTile = (): null => null;

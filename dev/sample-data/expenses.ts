@@ -1,0 +1,5 @@
+import type { Write } from '@all-one/sync/store';
+
+export function generateExpenseHistory(): Write[] {
+  return [];
+}

@@ -1,0 +1,3 @@
+import type { CollectionDefinitions } from '../validation';
+
+export const workoutCollections = {} satisfies CollectionDefinitions;
