@@ -1,1 +1,2 @@
+export * from './assignment-status';
 export * from './schemas';
