@@ -1,2 +1,3 @@
-export const assignmentScreens = null;
-export const AssignmentsTile = (): null => null;
+export { AssignmentsTile } from './assignments-tile';
+export { assignmentScreens } from './screens';
+export { useAssignmentActions, useUnfinishedAssignments } from './use-assignments';

@@ -1,2 +1,4 @@
-export const attendanceScreens = null;
-export const AttendanceTile = (): null => null;
+export { AttendanceTile } from './attendance-tile';
+export { attendanceScreens } from './screens';
+export { useAttendanceRecords } from './use-attendance-records';
+export { useMarkActions } from './use-mark-actions';

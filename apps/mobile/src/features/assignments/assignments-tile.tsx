@@ -1,0 +1,40 @@
+import { calculateCompletionPercent } from '@all-one/domain/assignments';
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../navigation/stack';
+import { ProgressBar, Tile, useFormatter, type Formatter, type TileSummary } from '../../ui';
+import { useAssignmentOverview, type AssignmentOverview } from './use-assignments';
+
+function buildSummary(
+  { unfinishedAssignments, counts }: AssignmentOverview,
+  { today, formatNumber }: Formatter,
+): TileSummary {
+  const dueTodayCount = unfinishedAssignments.filter(({ dueDate }) => dueDate === today).length;
+  const figure = { value: formatNumber(dueTodayCount), suffix: 'due today' };
+  if (counts.total === 0) return { ...figure, caption: 'Add an assignment' };
+  const doneText = `${formatNumber(counts.done)} of ${formatNumber(counts.total)} done`;
+  if (counts.overdue === 0) return { ...figure, caption: doneText };
+  return {
+    ...figure,
+    caption: `${formatNumber(counts.overdue)} overdue · ${doneText}`,
+    captionColor: 'error',
+  };
+}
+
+export function AssignmentsTile(): ReactNode {
+  const navigation = useAppNavigation();
+  const formatter = useFormatter();
+  const overview = useAssignmentOverview();
+
+  return (
+    <Tile
+      tracker="assignments"
+      onPress={() => navigation.navigate('Assignments')}
+      summary={overview && buildSummary(overview, formatter)}
+      chart={
+        overview && (
+          <ProgressBar progress={(calculateCompletionPercent(overview.counts) ?? 0) / 100} />
+        )
+      }
+    />
+  );
+}

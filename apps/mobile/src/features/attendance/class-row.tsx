@@ -1,0 +1,86 @@
+import { MARK_STATUSES, type MarkStatus, type TimetabledClass } from '@all-one/domain/attendance';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useToday } from '../../services';
+import {
+  Column,
+  Icon,
+  MIN_TOUCH_SIZE,
+  radius,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+  useFormatter,
+  usePalette,
+} from '../../ui';
+import { formatClassTimes, STATUS_ICONS, STATUS_LABELS } from './attendance-text';
+import { useMarkActions } from './use-mark-actions';
+
+const MIN_TITLE_WIDTH = 112;
+const FUTURE_STATUSES: readonly MarkStatus[] = ['cancelled'];
+
+export function ClassRow({ timetabledClass }: { timetabledClass: TimetabledClass }): ReactNode {
+  const { subjectName, date, startTime, mark } = timetabledClass;
+  const formatter = useFormatter();
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const { markClass, deleteMark } = useMarkActions();
+  const statuses = date > useToday() ? FUTURE_STATUSES : MARK_STATUSES;
+  const classDescription = `${subjectName}, ${formatter.formatRelativeDate(date)} at ${formatter.formatTime(startTime)}`;
+
+  function selectStatus(status: MarkStatus): Promise<boolean> {
+    if (status === 'cancelled' && mark?.status === 'cancelled') return deleteMark(mark);
+    return markClass(timetabledClass, status);
+  }
+
+  function renderStatusButton(status: MarkStatus): ReactNode {
+    const isSelected = mark?.status === status;
+    const color = isSelected ? 'onAccent' : 'accent';
+    return (
+      <Touchable
+        key={status}
+        role="radio"
+        aria-checked={isSelected}
+        accessibilityLabel={`${STATUS_LABELS[status]}, ${classDescription}`}
+        onPress={() => selectStatus(status)}
+        style={[
+          styles.button,
+          { backgroundColor: isSelected ? palette.accent : palette.accentTint },
+        ]}
+      >
+        <Icon name={STATUS_ICONS[status]} size={18} color={color} />
+        <Text variant="caption" weight="medium" color={color}>
+          {STATUS_LABELS[status]}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Row wraps gap="sm" style={styles.row}>
+      <Column accessible fills style={{ minWidth: MIN_TITLE_WIDTH * fontScale }}>
+        <Text weight="medium">{subjectName}</Text>
+        <Text variant="caption" color="textSecondary">
+          {formatClassTimes(timetabledClass, formatter)}
+        </Text>
+      </Column>
+      <Row wraps gap="xs" role="radiogroup" aria-label={classDescription} style={styles.buttons}>
+        {statuses.map(renderStatusButton)}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.sm },
+  buttons: { maxWidth: '100%' },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 54,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: spacing.xs,
+    borderRadius: radius.sm,
+  },
+});
