@@ -1,1 +1,7 @@
+export * from './completion';
+export * from './habit-days';
+export * from './habit-history';
+export * from './habit-intervals';
+export * from './schedules';
 export * from './schemas';
+export * from './streaks';
