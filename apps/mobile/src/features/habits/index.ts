@@ -1,2 +1,4 @@
-export const habitScreens = null;
-export const HabitsTile = (): null => null;
+export { buildHabitDoneWrite } from './habit-writes';
+export { HabitsTile } from './habits-tile';
+export { habitScreens } from './screens';
+export { useActiveHabitHistories } from './use-habits';
