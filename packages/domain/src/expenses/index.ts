@@ -1,1 +1,5 @@
+export * from './budgets';
+export * from './note-suggestions';
+export * from './recurrence';
 export * from './schemas';
+export * from './totals';
