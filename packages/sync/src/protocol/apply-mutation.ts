@@ -9,11 +9,14 @@ export type ApplyResult =
   | { status: 'unchanged' }
   | { status: 'rejected'; code: RejectionCode };
 
-function buildChangedResult(fields: JsonObject, timestamp: Timestamp): ApplyResult {
-  const data: JsonObject = {};
+/** A null in `fields` clears its field. An undefined is ignored, as it is when the mutation is serialized. */
+function mergeFields(base: JsonObject, fields: JsonObject, timestamp: Timestamp): ApplyResult {
+  const valueByField = new Map(Object.entries(base));
   for (const [field, value] of Object.entries(fields)) {
-    if (value !== null && value !== undefined) data[field] = value;
+    if (value === null) valueByField.delete(field);
+    else if (value !== undefined) valueByField.set(field, value);
   }
+  const data = Object.fromEntries(valueByField);
   return {
     status: 'changed',
     data: { ...data, createdAt: data.createdAt ?? timestamp, updatedAt: timestamp },
@@ -28,21 +31,21 @@ export function applyMutation(
   const { timestamp } = mutation;
   switch (mutation.operation) {
     case 'set':
-      return buildChangedResult(mutation.data, timestamp);
+      return mergeFields({}, mutation.data, timestamp);
     case 'create':
       return state === undefined
-        ? buildChangedResult(mutation.data, timestamp)
+        ? mergeFields({}, mutation.data, timestamp)
         : { status: 'unchanged' };
     case 'remove':
       return { status: 'changed', data: null };
     case 'update':
       if (!state) return { status: 'rejected', code: 'record_not_found' };
-      return buildChangedResult({ ...state, ...mutation.data }, timestamp);
+      return mergeFields(state, mutation.data, timestamp);
     case 'increment': {
       if (!state) return { status: 'rejected', code: 'record_not_found' };
       const value = state[mutation.field];
       if (typeof value !== 'number') return { status: 'rejected', code: 'invalid_record' };
-      return buildChangedResult({ ...state, [mutation.field]: value + mutation.amount }, timestamp);
+      return mergeFields(state, { [mutation.field]: value + mutation.amount }, timestamp);
     }
   }
 }

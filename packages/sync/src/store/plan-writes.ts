@@ -1,4 +1,5 @@
 import type { Timestamp } from '@all-one/domain/dates';
+import { isRecordId } from '@all-one/domain/validation';
 import {
   applyMutation,
   formatRecordKey,
@@ -37,6 +38,7 @@ export interface WritePlan {
 }
 
 function getValidationError(write: Write, data: JsonObject | null): string | undefined {
+  if (!isRecordId(write.id)) return 'id must be 1 to 128 ASCII characters, without "/"';
   if (write.isRestore || data === null) return undefined;
   if (write.operation === 'update')
     return getFieldsError(write.collection, data, Object.keys(write.data));
