@@ -1,1 +1,3 @@
+export * from './mood-statistics';
+export * from './mood-tags';
 export * from './schemas';

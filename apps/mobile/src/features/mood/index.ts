@@ -1,2 +1,2 @@
-export const moodScreens = null;
-export const MoodTile = (): null => null;
+export { MoodTile } from './mood-tile';
+export { moodScreens } from './screens';
