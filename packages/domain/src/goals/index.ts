@@ -1,1 +1,4 @@
+export * from './goal-form';
+export * from './goal-pace';
+export * from './goal-progress';
 export * from './schemas';

@@ -65,14 +65,14 @@ export function getAmountInputError(text: string, rules: AmountInputRules): stri
   return undefined;
 }
 
-/** A schema for the text of a form field. `getError` returns the message to show, if any. */
-export function createInputSchema(
-  getError: (text: string) => string | undefined,
+/** A schema for the text of a form field. `getError` also gets the whole form's values, and returns the message to show, if any. */
+export function createInputSchema<Values>(
+  getError: (text: string, values: Values) => string | undefined,
 ): StringSchema<string> {
   return string()
     .defined()
     .test((text, context) => {
-      const message = getError(text);
+      const message = getError(text, context.parent as Values);
       return message === undefined || context.createError({ message });
     });
 }

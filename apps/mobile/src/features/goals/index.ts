@@ -1,2 +1,2 @@
-export const goalScreens = null;
-export const GoalsTile = (): null => null;
+export { GoalsTile } from './goals-tile';
+export { goalScreens } from './screens';

@@ -58,11 +58,17 @@ export function PeriodStepper({
 }
 
 interface PeriodSelectorProps {
-  control: PeriodControl;
+  control: Omit<PeriodControl, 'showDate'>;
+  /** The default names the period. */
+  label?: string;
   allowsFuture?: boolean;
 }
 
-export function PeriodSelector({ control, allowsFuture = false }: PeriodSelectorProps): ReactNode {
+export function PeriodSelector({
+  control,
+  label,
+  allowsFuture = false,
+}: PeriodSelectorProps): ReactNode {
   const { formatPeriod } = useFormatter();
   const { period } = control;
   return (
@@ -72,7 +78,7 @@ export function PeriodSelector({ control, allowsFuture = false }: PeriodSelector
       </View>
       <View style={styles.stepperContainer}>
         <PeriodStepper
-          label={formatPeriod(period)}
+          label={label ?? formatPeriod(period)}
           unitName={period.unit}
           onPrevious={control.showPrevious}
           onNext={control.showNext}

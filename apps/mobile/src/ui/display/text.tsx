@@ -40,7 +40,7 @@ export function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         TEXT_VARIANTS[variant],
-        { color: palette[color], textAlign: align, flexShrink: 1 },
+        { color: palette[color], textAlign: align, flexShrink: 1, minWidth: 0 },
         weight && { fontFamily: FONT_FAMILIES[weight] },
         isFigure && { fontVariant: ['tabular-nums'] },
         style,

@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import type { SingleChoiceProps } from '../controls';
 import { Icon } from '../display';
 import { LinkRow, type ListRowProps } from '../lists';
+import { OptionSheet } from '../overlays';
 import { spacing, type IconName } from '../theme';
 import { FieldError } from './field-frame';
 
@@ -42,5 +44,29 @@ export function PickerRow({
       )}
       {isOpen && renderPicker(() => setIsOpen(false))}
     </View>
+  );
+}
+
+/** A row that picks one of a few options in a sheet. */
+export function OptionRow<Value>({
+  options,
+  value,
+  onChange,
+  ...rowProps
+}: SingleChoiceProps<Value> & Omit<PickerRowProps, 'value' | 'renderPicker'>): ReactNode {
+  return (
+    <PickerRow
+      {...rowProps}
+      value={options.find((option) => option.value === value)?.label}
+      renderPicker={(closePicker) => (
+        <OptionSheet
+          title={rowProps.title}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={closePicker}
+        />
+      )}
+    />
   );
 }

@@ -1,9 +1,10 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import {
   useForm,
   type Control,
   type DefaultValues,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
   type UseFormReturn,
@@ -27,7 +28,26 @@ export function useValidatedForm<Values extends FieldValues>(
   schema: Schema<Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
 ): UseFormReturn<Values> {
-  return useForm<Values>({ resolver: standardSchemaResolver(schema), defaultValues, mode: 'all' });
+  const form = useForm<Values>({
+    resolver: standardSchemaResolver(schema),
+    defaultValues,
+    mode: 'all',
+  });
+
+  // One field's rule can depend on another's value, such as an amount on its currency, but
+  // react-hook-form updates only the error of the field that changed.
+  useEffect(() => {
+    const editedNames = new Set<FieldPath<Values>>();
+    function revalidateEditedFields({ name }: { name?: string }): void {
+      if (!name) return editedNames.clear();
+      const otherNames = [...editedNames].filter((editedName) => editedName !== name);
+      editedNames.add(name as FieldPath<Values>);
+      if (otherNames.length > 0) void form.trigger(otherNames);
+    }
+    return form.subscribe({ formState: { values: true }, callback: revalidateEditedFields });
+  }, [form]);
+
+  return form;
 }
 
 /** Returns a submit handler that ignores further calls while a save is running. */

@@ -73,7 +73,7 @@ export function ListRow({
           {content}
         </Touchable>
       ) : (
-        <View accessible style={contentStyle}>
+        <View accessible aria-label={accessibilityLabel} style={contentStyle}>
           {content}
         </View>
       )}
