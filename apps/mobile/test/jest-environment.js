@@ -1,6 +1,5 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
-const { tsImport } = require('tsx/esm/api');
 
 let canvasKitPromise;
 
@@ -12,6 +11,7 @@ module.exports = class AppEnvironment extends ReactNativeEnvironment {
 
     // jest-expo replaces fetch with a function that sends nothing, and its module resolution cannot
     // load the server. A test that needs a real server gets both from Node, outside the sandbox.
+    const { tsImport } = await import('tsx/esm/api');
     this.global.nodeRuntime = {
       fetch,
       importModule: (pathFromRoot) => tsImport(`../../../${pathFromRoot}`, __filename),

@@ -86,7 +86,10 @@ export async function renderApp({
     async restartApp() {
       screen.unmount();
       await getSession()?.close();
+      // clearAllTimers also resets the fake clock.
+      const restartTime = Date.now();
       jest.clearAllTimers();
+      jest.setSystemTime(restartTime);
       services = createServices({ ...device, ...overrides });
       render(<App services={services} />);
       await runAndFlush();

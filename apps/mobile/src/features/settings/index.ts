@@ -1,1 +1,1 @@
-export const settingsScreens = null;
+export { settingsScreens } from './screens';
