@@ -107,7 +107,9 @@ function generateTerm(term: SampleTerm, { now, today, random }: SampleContext): 
     template: SubjectTemplate,
   ): Write[] {
     const { subjectId, weekday, startTime, endTime, classCount } = slot;
-    const lastMarkedDate = template.hasUnmarkedWeek ? addDays(today, -8) : today;
+    // Today's later classes stay unmarked, so that the demo has some to mark at any hour.
+    const unmarkedDayCount = startTime === '09:00' ? 0 : 1;
+    const lastMarkedDate = addDays(today, template.hasUnmarkedWeek ? -8 : -unmarkedDayCount);
     const absenceIndex = random.nextInteger(0, template.absenceInterval - 1);
     return elapsedDates
       .filter(

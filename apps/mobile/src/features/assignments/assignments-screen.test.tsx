@@ -120,12 +120,12 @@ it.each([
   expect(screen.getByLabelText(expected)).toBeOnTheScreen();
 });
 
-it('shows the due, overdue and done counts on the Home tile', async () => {
+it('shows the due count, overdue count and completion rate on the Home tile', async () => {
   await renderOffline('Home', [
     buildAssignment({ title: 'Essay', dueDate: '2027-01-14' }),
     buildAssignment({ title: 'Quiz', dueDate: '2027-01-13' }),
     buildAssignment({ title: 'Report', dueDate: '2027-01-14', doneDate: '2027-01-13' }),
   ]);
 
-  expect(getButton('Assignments: 1 due today, 1 overdue · 1 of 3 done')).toBeOnTheScreen();
+  expect(getButton('Assignments: 1 due today, 1 overdue · 33% done')).toBeOnTheScreen();
 });

@@ -6,12 +6,13 @@ import { useAssignmentOverview, type AssignmentOverview } from './use-assignment
 
 function buildSummary(
   { unfinishedAssignments, counts }: AssignmentOverview,
-  { today, formatNumber }: Formatter,
+  { today, formatNumber, formatPercent }: Formatter,
 ): TileSummary {
   const dueTodayCount = unfinishedAssignments.filter(({ dueDate }) => dueDate === today).length;
   const figure = { value: formatNumber(dueTodayCount), suffix: 'due today' };
-  if (counts.total === 0) return { ...figure, caption: 'Add an assignment' };
-  const doneText = `${formatNumber(counts.done)} of ${formatNumber(counts.total)} done`;
+  const completionPercent = calculateCompletionPercent(counts);
+  if (completionPercent === null) return { ...figure, caption: 'Add an assignment' };
+  const doneText = `${formatPercent(completionPercent)} done`;
   if (counts.overdue === 0) return { ...figure, caption: doneText };
   return {
     ...figure,

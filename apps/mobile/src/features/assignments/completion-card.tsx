@@ -1,7 +1,7 @@
 import { calculateCompletionPercent } from '@all-one/domain/assignments';
 import { getWeekRange, isDateInRange } from '@all-one/domain/dates';
 import type { ReactNode } from 'react';
-import { Card, Figure, RingSummary, Stat, StatRow, Text, useFormatter } from '../../ui';
+import { Card, Figure, RingSummary, Row, Stat, Text, useFormatter } from '../../ui';
 import type { AssignmentOverview } from './use-assignments';
 
 export function CompletionCard({ unfinishedAssignments, counts }: AssignmentOverview): ReactNode {
@@ -22,14 +22,14 @@ export function CompletionCard({ unfinishedAssignments, counts }: AssignmentOver
           Completed
         </Text>
         <Figure value={formatNumber(counts.done)} suffix={`of ${formatNumber(counts.total)}`} />
-        <StatRow>
+        <Row wraps gap="sm" justify="space-between">
           <Stat value={formatNumber(dueThisWeekCount)} label="due this week" />
           <Stat
             value={formatNumber(counts.overdue)}
             label="overdue"
             color={counts.overdue > 0 ? 'error' : 'text'}
           />
-        </StatRow>
+        </Row>
       </RingSummary>
     </Card>
   );

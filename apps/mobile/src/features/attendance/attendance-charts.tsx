@@ -13,7 +13,12 @@ import {
 
 const PERCENT_TICKS = [0, 50, 100];
 /** The characters that fit along the x axis of a narrow phone. */
-const AXIS_CHARACTER_COUNT = 22;
+const AXIS_CHARACTER_COUNT = 28;
+
+function truncateName(name: string, maxLength: number): string {
+  const characters = Array.from(name);
+  return characters.length <= maxLength ? name : `${characters.slice(0, maxLength - 1).join('')}…`;
+}
 
 export function AttendanceCharts({ summary }: { summary: AttendancePeriodSummary }): ReactNode {
   const formatter = useFormatter();
@@ -23,7 +28,7 @@ export function AttendanceCharts({ summary }: { summary: AttendancePeriodSummary
 
   return (
     <>
-      <Card>
+      <Card title="Classes attended">
         <StatRow>
           <Stat value={formatAttendancePercent(summary.counts, formatter)} label="attendance" />
           <Stat value={formatter.formatNumber(presentCount)} label="attended" />
@@ -46,7 +51,7 @@ export function AttendanceCharts({ summary }: { summary: AttendancePeriodSummary
             value: calculateAttendancePercent(counts) ?? 0,
             goalValue: subject.requiredPercent,
             color: isBelowTarget(counts, subject.requiredPercent) ? 'error' : 'accent',
-            axisLabel: Array.from(subject.name).slice(0, axisLabelLength).join(''),
+            axisLabel: truncateName(subject.name, axisLabelLength),
             description: `${subject.name}: ${formatAttendanceRatio(counts, formatter)}`,
           }))}
         />

@@ -37,6 +37,8 @@ export function ClassRow({ timetabledClass }: { timetabledClass: TimetabledClass
   function renderStatusButton(status: MarkStatus): ReactNode {
     const isSelected = mark?.status === status;
     const color = isSelected ? 'onAccent' : 'accent';
+    // An unselected "Cancelled" would read as the state of the class.
+    const label = status === 'cancelled' && !isSelected ? 'Cancel' : STATUS_LABELS[status];
     return (
       <Touchable
         key={status}
@@ -51,7 +53,7 @@ export function ClassRow({ timetabledClass }: { timetabledClass: TimetabledClass
       >
         <Icon name={STATUS_ICONS[status]} size={18} color={color} />
         <Text variant="caption" weight="medium" color={color}>
-          {STATUS_LABELS[status]}
+          {label}
         </Text>
       </Touchable>
     );
@@ -59,7 +61,7 @@ export function ClassRow({ timetabledClass }: { timetabledClass: TimetabledClass
 
   return (
     <Row wraps gap="sm" style={styles.row}>
-      <Column accessible fills style={{ minWidth: MIN_TITLE_WIDTH * fontScale }}>
+      <Column accessible style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
         <Text weight="medium">{subjectName}</Text>
         <Text variant="caption" color="textSecondary">
           {formatClassTimes(timetabledClass, formatter)}
@@ -74,8 +76,11 @@ export function ClassRow({ timetabledClass }: { timetabledClass: TimetabledClass
 
 const styles = StyleSheet.create({
   row: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.sm },
-  buttons: { maxWidth: '100%' },
+  // The titles take the spare width, so the buttons grow only once they wrap to their own line.
+  titles: { flexGrow: 100, flexShrink: 1 },
+  buttons: { flexGrow: 1, maxWidth: '100%' },
   button: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: 54,

@@ -9,7 +9,7 @@ import {
 import { clampNumber } from '@all-one/domain/numbers';
 import { buildDiffWrite, buildRemoveWrite, buildSetWrite, type Write } from '@all-one/sync/store';
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import type { RouteProps } from '../../navigation/stack';
 import { useCommitWrites, useServices } from '../../services';
 import {
@@ -48,6 +48,7 @@ export function SlotFormScreen({ route }: RouteProps<'TimetableSlotForm'>): Reac
   );
   const { control } = form;
   const { dirtyFields } = useFormState({ control });
+  const [changeDate, endDate] = useWatch({ control, name: ['changeDate', 'endDate'] });
   const isScheduleEdited = [
     dirtyFields.weekdays,
     dirtyFields.startTime,
@@ -72,7 +73,7 @@ export function SlotFormScreen({ route }: RouteProps<'TimetableSlotForm'>): Reac
   });
   useFieldChangeEffect(control, 'startDate', () => void form.trigger('endDate'));
 
-  function buildSlotWrites(after: TimetableSlot, changeDate: LocalDate): Write[] {
+  function buildSlotWrites(after: TimetableSlot): Write[] {
     if (!slot) return [buildSetWrite('timetableSlots', createId(), after)];
     if (needsChangeDate && canSplitSlot(after, changeDate))
       return buildSlotReplacementWrites(slot.id, createId(), { ...after, startDate: changeDate });
@@ -81,7 +82,7 @@ export function SlotFormScreen({ route }: RouteProps<'TimetableSlotForm'>): Reac
 
   function saveSlots(values: SlotFormValues): Promise<boolean> {
     const slots = toSlots(values, subjectId, formatter.locale);
-    return commitWrites(slots.flatMap((after) => buildSlotWrites(after, values.changeDate)));
+    return commitWrites(slots.flatMap(buildSlotWrites));
   }
 
   return (
@@ -114,10 +115,21 @@ export function SlotFormScreen({ route }: RouteProps<'TimetableSlotForm'>): Reac
       </RowGroup>
       <RowGroup>
         {needsChangeDate && (
-          <DateField control={control} name="changeDate" label="Change applies from" />
+          <DateField
+            control={control}
+            name="changeDate"
+            label="Change applies from"
+            maxDate={endDate || undefined}
+          />
         )}
         {!needsChangeDate && <DateField control={control} name="startDate" label="From" />}
-        <DateField control={control} name="endDate" label="Until" isOptional />
+        <DateField
+          control={control}
+          name="endDate"
+          label="Until"
+          minDate={needsChangeDate ? changeDate : undefined}
+          isOptional
+        />
       </RowGroup>
     </FormScreen>
   );
