@@ -3,12 +3,29 @@ import {
   buildBudgetId,
   listOccurrenceDates,
   type Budget,
+  type ExpenseDetails,
   type RecurringExpense,
 } from '@all-one/domain/expenses';
 import { buildCreateWrite, buildSetWrite, type DataStore, type Write } from '@all-one/sync/store';
 
 export function buildBudgetWrite(budget: Budget): Write {
   return buildSetWrite('budgets', buildBudgetId(budget), budget);
+}
+
+/**
+ * The versions for `buildDiffWrite`, such that it writes `amountMinor` and `currency` together.
+ * Merged separately with another device's edit, 1500 cents could become 1500 yen.
+ */
+export function pairAmountWithCurrency<Data extends ExpenseDetails>(
+  before: NoInfer<Data>,
+  after: Data,
+): { before: Partial<Data>; after: Data } {
+  const isAmountUnchanged =
+    before.amountMinor === after.amountMinor && before.currency === after.currency;
+  return {
+    before: isAmountUnchanged ? before : { ...before, amountMinor: undefined, currency: undefined },
+    after,
+  };
 }
 
 // Every device derives the same id, and `create` leaves an edited or deleted occurrence as it is.
@@ -57,7 +74,9 @@ export async function buildDueOccurrenceWrites(
       order: 'descending',
       limit: 1,
     });
-    const startDate = latestExpense ? addDays(latestExpense.date, 1) : recurringExpense.startDate;
+    // The id holds the scheduled date; the user may have edited the `date` field.
+    const scheduledDate = latestExpense?.id.slice(recurringExpense.id.length + 1);
+    const startDate = scheduledDate ? addDays(scheduledDate, 1) : recurringExpense.startDate;
     writes.push(
       ...buildOccurrenceWrites(recurringExpense.id, recurringExpense, {
         startDate,

@@ -1,2 +1,4 @@
-export const expenseScreens = null;
-export const ExpensesTile = (): null => null;
+export { CATEGORY_ICONS, CATEGORY_LABELS } from './expense-labels';
+export { ExpensesTile } from './expenses-tile';
+export { RecurringExpenseGenerator } from './recurring-expense-generator';
+export { expenseScreens } from './screens';
