@@ -13,11 +13,15 @@ export function createServices(
   buildSettings: BuildSettings = {},
 ): Services {
   const authService = createAuthService(deviceServices.apiClient);
+  const sessionManager = createSessionManager(deviceServices, authService);
+  const snackbar = createSnackbarService();
+  // A message's Undo or Retry belongs to the session that showed it.
+  sessionManager.state.subscribe(() => snackbar.dismissMessage());
   return {
     ...deviceServices,
     authService,
-    sessionManager: createSessionManager(deviceServices, authService),
-    snackbar: createSnackbarService(),
+    sessionManager,
+    snackbar,
     signInButtonLabel: buildSettings.signInButtonLabel ?? 'Continue with Google',
   };
 }

@@ -11,20 +11,24 @@ export interface SnackbarMessage {
 export interface SnackbarService {
   currentMessage: StoreApi<SnackbarMessage | null>;
   showMessage(message: SnackbarMessage): void;
-  /** Has no effect when another message has replaced `message`. */
-  dismissMessage(message: SnackbarMessage): void;
+  /** With `message`, it has no effect when another message has replaced that one. */
+  dismissMessage(message?: SnackbarMessage): void;
 }
 
 export function createSnackbarService(): SnackbarService {
   const currentMessage = createStore<SnackbarMessage | null>(() => null);
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
-  function dismissMessage(message: SnackbarMessage): void {
-    if (currentMessage.getState() === message) currentMessage.setState(null, true);
+  function dismissMessage(message?: SnackbarMessage): void {
+    if (message && message !== currentMessage.getState()) return;
+    clearTimeout(timeoutId);
+    currentMessage.setState(null, true);
   }
 
   function showMessage(message: SnackbarMessage): void {
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(() => dismissMessage(), DISPLAY_DURATION_MS);
     currentMessage.setState(message, true);
-    setTimeout(() => dismissMessage(message), DISPLAY_DURATION_MS);
   }
 
   return { currentMessage, showMessage, dismissMessage };

@@ -7,6 +7,8 @@ export interface CommitOptions {
   undoMessage?: string;
   /** Replaces the default undo, which reverts the writes. */
   buildUndoWrites?: () => Write[];
+  /** Omits the haptic, for a value that is saved on each keystroke. */
+  isSilent?: boolean;
 }
 
 /** Resolves to whether the writes were saved. A failure has been shown to the user by then. */
@@ -24,10 +26,13 @@ export function useCommitWrites(): CommitWrites {
   const { dataStore } = useSession();
 
   return useMemo(() => {
-    const commitWrites: CommitWrites = async (writes, { undoMessage, buildUndoWrites } = {}) => {
+    const commitWrites: CommitWrites = async (
+      writes,
+      { undoMessage, buildUndoWrites, isSilent } = {},
+    ) => {
       try {
         const { undoWrites } = await dataStore.writeBatch(writes);
-        haptics.confirmWrite();
+        if (!isSilent) haptics.confirmWrite();
         if (undoMessage) {
           const onPress = (): void => void commitWrites(buildUndoWrites?.() ?? undoWrites);
           snackbar.showMessage({ text: undoMessage, action: { label: 'Undo', onPress } });

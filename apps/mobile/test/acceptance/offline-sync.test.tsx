@@ -38,6 +38,7 @@ beforeAll(async () => {
 
 afterAll(async () => {
   await services.sessionManager.state.getState().session.close();
+  services.snackbar.dismissMessage();
   await server.stop();
 });
 

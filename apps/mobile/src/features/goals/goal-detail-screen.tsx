@@ -4,7 +4,6 @@ import type { RouteProps } from '../../navigation/stack';
 import { useCloseWhenDeleted } from '../../navigation/use-close-when-deleted';
 import { useRecord, useRecords } from '../../services';
 import {
-  buildDateSections,
   Card,
   Column,
   EmptyState,
@@ -62,11 +61,11 @@ export function GoalDetailScreen({ navigation, route }: RouteProps<'GoalDetail'>
             <GoalPaceCard goal={goal} entries={entries} />
           </>
         }
-        sections={buildDateSections(entries, formatter)}
+        sections={[{ key: 'history', title: 'History', items: entries }]}
         renderItem={(entry) => (
           <ListRow
             title={formatGoalChange(goal, entry.amount, formatter)}
-            value={formatter.formatTimestampTime(entry.loggedAt)}
+            value={formatter.formatRelativeDate(entry.date)}
           />
         )}
         emptyState={

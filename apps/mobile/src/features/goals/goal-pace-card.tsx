@@ -84,8 +84,7 @@ export function GoalPaceCard({
         ]}
       />
       <Text variant="caption" color="textSecondary">
-        The dashed line is a steady pace to {formatValue(goal.targetValue)} by{' '}
-        {formatter.formatDate(endDate, 'dayMonthYear')}.
+        The dashed line is a steady pace to the deadline.
       </Text>
     </Card>
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildHttpError, FAKE_SIGN_IN_CODE } from '../../../../../dev/fakes/fake-api-client';
 import { getButton } from '../../../test/interactions';
 import { advanceTime, renderApp, runAndFlush, TEST_EMAIL } from '../../../test/render-app';

@@ -59,6 +59,7 @@ export function DatePicker({
       locale={locale}
       label={label}
       saveLabel="Done"
+      inputEnabled={false}
       date={toInstant(value, '12:00')}
       validRange={{ startDate: toInstant(minDate, '00:00'), endDate: toInstant(maxDate, '23:59') }}
       startWeekOnMonday={weekStart === 1}
