@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{packages,apps/server,dev,test/integration}/**/*.test.ts'],
+    include: ['{packages,apps/server,dev,test/integration,test/faults}/**/*.test.ts'],
     globalSetup: 'test/support/check-postgres.ts',
     setupFiles: 'test/support/configure-property-tests.ts',
     env: { TZ: 'UTC' },

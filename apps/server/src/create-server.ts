@@ -5,14 +5,18 @@ import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { registerAuthRoutes } from './auth/auth-routes';
 import { connectDatabase } from './database/connect-database';
+import { deleteExpiredRows } from './database/delete-expired-rows';
 import { migrateDatabase } from './database/migrate-database';
 import { sendErrorResponse, sendNotFoundResponse } from './http/error-responses';
+import { closeConnectionsOnShutdown } from './http/graceful-shutdown';
 import { registerHealthRoute } from './http/health-route';
 import type { Mailer } from './mail/mailer';
 import { registerSyncRoute } from './sync/sync-route';
 
 /** Long enough for a 1 MiB body at 100 kbit/s. */
 const REQUEST_TIMEOUT_MS = 100_000;
+
+const CLEANUP_INTERVAL_MS = 10 * 60_000;
 
 export interface ServerOptions {
   databaseUrl: string;
@@ -39,8 +43,18 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   const database = connectDatabase(databaseUrl, (error) =>
     server.log.warn(`PostgreSQL connection lost: ${error.message}`),
   );
-  server.addHook('onClose', () => database.destroy());
   await migrateDatabase(database);
+
+  const cleanupIntervalId = setInterval(() => {
+    deleteExpiredRows(database, clock.now()).catch(() =>
+      server.log.warn('deleting expired rows failed'),
+    );
+  }, CLEANUP_INTERVAL_MS);
+  server.addHook('onClose', async () => {
+    clearInterval(cleanupIntervalId);
+    await database.destroy();
+  });
+  closeConnectionsOnShutdown(server);
 
   await server.register(helmet);
   await server.register(compress, {

@@ -4,12 +4,26 @@ import { ValidationError } from 'yup';
 import { countUtf8Bytes, MAX_RECORD_BYTES } from './limits';
 import type { JsonObject } from './messages';
 
+const MAX_NESTING_DEPTH = 8;
 const VALIDATE_OPTIONS = { strict: true, disableStackTrace: true };
 
 // JSON.stringify escapes NUL and lone surrogates, and leaves surrogate pairs unescaped.
 const UNSTORABLE_ESCAPE = /\\u(0000|d[89a-f])/;
 
+/** Deep nesting overflows JSON.stringify, and a key such as `toString` makes yup throw. */
+function hasSafeStructure(value: unknown, remainingDepth: number): boolean {
+  if (typeof value !== 'object' || value === null) return true;
+  return (
+    remainingDepth > 0 &&
+    Object.entries(value).every(
+      ([key, child]) => !(key in Object.prototype) && hasSafeStructure(child, remainingDepth - 1),
+    )
+  );
+}
+
 function getEncodingError(data: JsonObject): string | undefined {
+  if (!hasSafeStructure(data, MAX_NESTING_DEPTH))
+    return `record must nest at most ${MAX_NESTING_DEPTH} levels and have no key of Object.prototype`;
   const json = JSON.stringify(data);
   const byteCount = countUtf8Bytes(json);
   if (byteCount > MAX_RECORD_BYTES)
