@@ -8,7 +8,13 @@ it('suggests the category of the latest use of a note', () => {
     { note: 'gift', category: 'shopping' },
   ];
 
-  expect(listNoteSuggestions(expenses)).toEqual([{ note: 'Gift', category: 'fun' }]);
+  expect(listNoteSuggestions(expenses, 'gift')).toEqual([{ note: 'Gift', category: 'fun' }]);
+});
+
+it('ranks a note that starts with text above a newer one that only contains it', () => {
+  const expenses = [{ note: 'Lunch' }, { note: 'Coffee' }];
+
+  expect(listNoteSuggestions(expenses, 'c')).toEqual([{ note: 'Coffee' }, { note: 'Lunch' }]);
 });
 
 it('compares notes without case, accents and outer whitespace', () => {

@@ -26,7 +26,7 @@ export function NoteSuggestions({ text, onSelect, onExactMatch }: NoteSuggestion
     order: 'descending',
     limit: MAX_MATCH_COUNT,
   });
-  const suggestions = listNoteSuggestions(expenses ?? []);
+  const suggestions = listNoteSuggestions(expenses ?? [], text);
   const matchedCategory = suggestions.find(({ note }) => isSameNote(note, text))?.category;
   const reportExactMatch = useEffectEvent(onExactMatch);
   useEffect(() => {

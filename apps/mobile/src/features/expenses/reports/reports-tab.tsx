@@ -29,6 +29,8 @@ function MonthSummaryCard({
   const { formatAmount, today } = useFormatter();
   const [isBudgetSheetOpen, setIsBudgetSheetOpen] = useState(false);
   const totalMinor = sumExpenses(month.expenses, currency);
+  // A budget's currency has no report of its own until something is spent in it.
+  const showsBudget = month.usage?.budget.currency === currency || month.usage?.spentMinor === 0;
   return (
     <Card>
       <HeadlineAmount label="Total spent" value={formatAmount(totalMinor, currency)}>
@@ -38,7 +40,7 @@ function MonthSummaryCard({
           label="daily average"
         />
       </HeadlineAmount>
-      {month.usage?.budget.currency === currency && (
+      {month.usage && showsBudget && (
         <>
           <Divider />
           <BudgetProgress usage={month.usage} monthRange={month.range} />
