@@ -4,7 +4,10 @@ import type { DeviceLocale, DeviceServices } from '../../apps/mobile/src/service
 import { FakeApiClient } from './fake-api-client';
 import { FakeDatabaseFiles } from './fake-database-files';
 import { FakeHaptics } from './fake-haptics';
+import { FakeHealthConnect } from './fake-health-connect';
 import { FakeLinks } from './fake-links';
+import { FakeNotifications } from './fake-notifications';
+import { FakePedometer } from './fake-pedometer';
 import { FakeSecureStorage } from './fake-secure-storage';
 import { FakeToasts } from './fake-toasts';
 import { createIdSequence } from './id-sequence';
@@ -33,6 +36,9 @@ export class FakeDevice implements DeviceServices {
   readonly haptics = new FakeHaptics();
   readonly toasts = new FakeToasts();
   readonly links = new FakeLinks();
+  readonly notifications = new FakeNotifications();
+  readonly pedometer = new FakePedometer();
+  readonly healthConnect = new FakeHealthConnect();
 
   setOnline(isOnline: boolean): void {
     this.apiClient.forcedResponse = isOnline

@@ -10,4 +10,8 @@ export class FakeHaptics implements Haptics {
   signalError(): void {
     this.calls.push('signalError');
   }
+
+  signalTimerEnd(): void {
+    this.calls.push('signalTimerEnd');
+  }
 }

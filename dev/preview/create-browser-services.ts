@@ -1,12 +1,24 @@
 import { createApiClient } from '@all-one/sync/client';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { DEVICE_ID_KEY } from '../../apps/mobile/src/features/steps/step-count-store';
 import { createForegroundStore } from '../../apps/mobile/src/platform/app-state';
 import { databaseFiles } from '../../apps/mobile/src/platform/database-files';
 import { createDeviceLocaleStore } from '../../apps/mobile/src/platform/device-locale';
 import { toasts } from '../../apps/mobile/src/platform/toasts';
 import type { DeviceServices, SecureStorage } from '../../apps/mobile/src/services/device-services';
 import { FakeHaptics } from '../fakes/fake-haptics';
+import { FakeHealthConnect } from '../fakes/fake-health-connect';
 import { FakeLinks } from '../fakes/fake-links';
+import { FakeNotifications } from '../fakes/fake-notifications';
+import { FakePedometer } from '../fakes/fake-pedometer';
+import { SAMPLE_DEVICE_ID } from '../sample-data/steps';
+
+export interface BrowserServices extends DeviceServices {
+  links: FakeLinks;
+  notifications: FakeNotifications;
+  pedometer: FakePedometer;
+  healthConnect: FakeHealthConnect;
+}
 
 const secureStorage: SecureStorage = {
   getItem: (key) => Promise.resolve(localStorage.getItem(key)),
@@ -22,7 +34,8 @@ function createConnectionStore(): StoreApi<boolean> {
 }
 
 /** The real adapters where a browser can run them, and fakes for the phone's hardware. */
-export function createBrowserServices(): DeviceServices {
+export function createBrowserServices(): BrowserServices {
+  localStorage.setItem(DEVICE_ID_KEY, SAMPLE_DEVICE_ID);
   // The end-to-end tests and benchmarks set apiUrl, because their server's port is not known at build time.
   const apiUrl =
     localStorage.getItem('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000';
@@ -40,5 +53,8 @@ export function createBrowserServices(): DeviceServices {
     haptics: new FakeHaptics(),
     toasts,
     links: new FakeLinks(),
+    notifications: new FakeNotifications(),
+    pedometer: new FakePedometer(),
+    healthConnect: new FakeHealthConnect(),
   };
 }

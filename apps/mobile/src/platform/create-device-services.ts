@@ -6,7 +6,10 @@ import { createConnectionStore } from './connectivity';
 import { databaseFiles } from './database-files';
 import { createDeviceLocaleStore } from './device-locale';
 import { haptics } from './haptics';
+import { createHealthConnect } from './health-connect';
 import { links } from './links';
+import { createNotifications } from './notifications';
+import { createPedometer } from './pedometer';
 import { secureStorage } from './secure-storage';
 import { toasts } from './toasts';
 
@@ -26,5 +29,8 @@ export function createDeviceServices(apiUrl: string | undefined): DeviceServices
     haptics,
     toasts,
     links,
+    notifications: createNotifications(),
+    pedometer: createPedometer(),
+    healthConnect: createHealthConnect(),
   };
 }

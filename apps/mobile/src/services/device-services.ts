@@ -4,6 +4,9 @@ import type { ApiClient } from '@all-one/sync/client';
 import type { SqlConnection } from '@all-one/sync/sqlite';
 import type { Unsubscribe } from '@all-one/sync/store';
 import type { StoreApi } from 'zustand/vanilla';
+import type { HealthConnect } from './health-connect';
+import type { Notifications } from './notifications';
+import type { Pedometer } from './pedometer';
 
 export interface DeviceLocale extends RegionalDefaults {
   languageTag: string;
@@ -25,6 +28,7 @@ export interface DatabaseFiles {
 export interface Haptics {
   confirmWrite(): void;
   signalError(): void;
+  signalTimerEnd(): void;
 }
 
 export interface Toast {
@@ -58,4 +62,8 @@ export interface DeviceServices {
   haptics: Haptics;
   toasts: Toasts;
   links: Links;
+  notifications: Notifications;
+  pedometer: Pedometer;
+  /** Null on iOS. */
+  healthConnect: HealthConnect | null;
 }

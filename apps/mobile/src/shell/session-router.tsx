@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { HealthPrivacyLinkHandler } from '../features/steps';
 import { SignInNavigator } from '../navigation/navigators';
 import { useServices } from '../services';
 import { ScreenSlotsContext, type ScreenSlots } from '../ui';
@@ -9,9 +10,13 @@ import { SnackbarHost } from './snackbar-host';
 
 const SIGNED_OUT_SLOTS: ScreenSlots = { snackbar: <SnackbarHost /> };
 
-export function SessionRouter(): ReactNode {
-  const { sessionManager } = useServices();
+function SessionScreens(): ReactNode {
+  const { sessionManager, notifications, reportError } = useServices();
   const state = useStore(sessionManager.state);
+
+  useEffect(() => {
+    if (state.status === 'signed_out') notifications.cancelAllNotifications().catch(reportError);
+  }, [notifications, reportError, state.status]);
 
   switch (state.status) {
     case 'loading':
@@ -27,4 +32,13 @@ export function SessionRouter(): ReactNode {
         </ScreenSlotsContext>
       );
   }
+}
+
+export function SessionRouter(): ReactNode {
+  return (
+    <>
+      <SessionScreens />
+      <HealthPrivacyLinkHandler />
+    </>
+  );
 }

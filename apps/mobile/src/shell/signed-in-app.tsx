@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { StepTrackingProvider } from '../features/steps';
+import { RestEndNotifier } from '../features/workouts';
 import { MainNavigator } from '../navigation/navigators';
 import {
   ProfileProvider,
@@ -32,6 +34,7 @@ function SignedInScreens(): ReactNode {
         <ConfirmProvider>
           <MainNavigator ScreenWrapper={ScreenErrorBoundary} />
           <RejectionNotifier />
+          <RestEndNotifier />
         </ConfirmProvider>
       </ScreenSlotsContext>
     </FormatterProvider>
@@ -43,7 +46,9 @@ export function SignedInApp({ session }: { session: Session }): ReactNode {
     <SessionContext value={session}>
       <ProfileProvider>
         <TodayProvider>
-          <SignedInScreens />
+          <StepTrackingProvider>
+            <SignedInScreens />
+          </StepTrackingProvider>
         </TodayProvider>
       </ProfileProvider>
     </SessionContext>

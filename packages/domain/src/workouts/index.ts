@@ -1,1 +1,2 @@
+export * from './rest-timer';
 export * from './schemas';

@@ -1,2 +1,7 @@
-export const stepScreens = null;
-export const StepsTile = (): null => null;
+export { HealthPrivacyLinkHandler } from './health-privacy-link';
+export { stepScreens } from './screens';
+export { StepGoalSheet } from './step-goal-sheet';
+export { StepTrackingProvider } from './step-tracking-provider';
+export { StepsTile } from './steps-tile';
+export { useCalendarToday } from './use-calendar-today';
+export { useStepTotals } from './use-steps';

@@ -1,2 +1,3 @@
+export { RestEndNotifier } from './rest-timer/rest-end-notifier';
 export const workoutScreens = null;
 export const WorkoutsTile = (): null => null;

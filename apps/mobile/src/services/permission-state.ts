@@ -1,0 +1,1 @@
+export type PermissionState = 'undetermined' | 'granted' | 'denied';
