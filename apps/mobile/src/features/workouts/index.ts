@@ -1,3 +1,5 @@
+export { getWorkoutTitle } from './labels';
 export { RestEndNotifier } from './rest-timer/rest-end-notifier';
-export const workoutScreens = null;
-export const WorkoutsTile = (): null => null;
+export { workoutScreens } from './screens';
+export { useWorkouts } from './use-workouts';
+export { WorkoutsTile } from './workouts-tile';

@@ -13,13 +13,16 @@ import { useServices, useSession } from '../../../services';
 const NOTIFICATION_ID = 'rest-timer';
 const CLOCK_POLL_INTERVAL_MS = 200;
 
+export const EXACT_ALARM_HINT =
+  'For an on-time alert while the phone is locked, allow Alarms & reminders.';
+
 export const REST_TIMER: LocalSetting<RestTimer | null> = { key: 'restTimer', defaultValue: null };
 export const REST_DURATION_SECONDS: LocalSetting<number> = {
   key: 'restDurationSeconds',
   defaultValue: REST_SECONDS.default,
 };
 // Android reports `denied` before the first request, so the permission state cannot tell this.
-const HAS_REQUESTED_PERMISSION: LocalSetting<boolean> = {
+export const HAS_REQUESTED_PERMISSION: LocalSetting<boolean> = {
   key: 'hasRequestedRestNotifications',
   defaultValue: false,
 };
@@ -31,7 +34,7 @@ interface RestTimerActions {
 }
 
 export function useRestTimerActions(): RestTimerActions {
-  const { clock, notifications, reportError } = useServices();
+  const { clock, notifications, snackbar, reportError } = useServices();
   const { localSettings } = useSession();
 
   return useMemo(() => {
@@ -49,12 +52,20 @@ export function useRestTimerActions(): RestTimerActions {
       });
     }
 
+    async function requestPermissions(): Promise<void> {
+      const { openExactAlarmSettings } = notifications;
+      const permission = await notifications.requestPermission();
+      await localSettings.setValue(HAS_REQUESTED_PERMISSION, true);
+      if (permission !== 'granted' || !openExactAlarmSettings) return;
+      snackbar.showMessage({
+        text: EXACT_ALARM_HINT,
+        action: { label: 'Allow', onPress: () => openExactAlarmSettings().catch(reportError) },
+      });
+    }
+
     async function saveTimer(timer: RestTimer | null): Promise<void> {
       await localSettings.setValue(REST_TIMER, timer);
-      if (timer && !localSettings.getValue(HAS_REQUESTED_PERMISSION)) {
-        await notifications.requestPermission();
-        await localSettings.setValue(HAS_REQUESTED_PERMISSION, true);
-      }
+      if (timer && !localSettings.getValue(HAS_REQUESTED_PERMISSION)) await requestPermissions();
       await updateNotification();
     }
 
@@ -69,7 +80,7 @@ export function useRestTimerActions(): RestTimerActions {
       },
       stopTimer: () => saveTimer(null).catch(reportError),
     };
-  }, [clock, localSettings, notifications, reportError]);
+  }, [clock, localSettings, notifications, reportError, snackbar]);
 }
 
 function subscribeToClock(listener: () => void): Unsubscribe {

@@ -1,0 +1,120 @@
+import {
+  MUSCLE_GROUPS,
+  SET_MEASURES,
+  type ExerciseDefinition,
+  type MuscleGroup,
+  type SetMeasure,
+} from './schemas';
+
+const EXERCISE_NAMES: Record<MuscleGroup, Partial<Record<SetMeasure, string[]>>> = {
+  chest: {
+    reps: [
+      'Bench press',
+      'Incline bench press',
+      'Decline bench press',
+      'Dumbbell bench press',
+      'Incline dumbbell press',
+      'Chest press',
+      'Dumbbell fly',
+      'Cable crossover',
+      'Pec deck',
+      'Push-up',
+      'Chest dip',
+      'Dumbbell pullover',
+    ],
+  },
+  back: {
+    reps: [
+      'Deadlift',
+      'Pull-up',
+      'Chin-up',
+      'Lat pulldown',
+      'Straight-arm pulldown',
+      'Barbell row',
+      'Dumbbell row',
+      'Seated row',
+      'T-bar row',
+      'Inverted row',
+      'Rack pull',
+      'Back extension',
+    ],
+    duration: ['Dead hang'],
+  },
+  legs: {
+    reps: [
+      'Squat',
+      'Front squat',
+      'Goblet squat',
+      'Hack squat',
+      'Bulgarian split squat',
+      'Leg press',
+      'Romanian deadlift',
+      'Stiff-leg deadlift',
+      'Sumo deadlift',
+      'Lunge',
+      'Step-up',
+      'Leg extension',
+      'Leg curl',
+      'Hip thrust',
+      'Glute bridge',
+      'Good morning',
+      'Calf raise',
+    ],
+    duration: ['Wall sit'],
+  },
+  arms: {
+    reps: [
+      'Barbell curl',
+      'Dumbbell curl',
+      'Hammer curl',
+      'Preacher curl',
+      'Cable curl',
+      'Concentration curl',
+      'Triceps pushdown',
+      'Overhead triceps extension',
+      'Skull crusher',
+      'Close-grip bench press',
+      'Dip',
+      'Wrist curl',
+    ],
+  },
+  shoulders: {
+    reps: [
+      'Overhead press',
+      'Shoulder press',
+      'Arnold press',
+      'Push press',
+      'Lateral raise',
+      'Front raise',
+      'Reverse fly',
+      'Face pull',
+      'Upright row',
+      'Shrug',
+    ],
+  },
+  core: {
+    reps: [
+      'Crunch',
+      'Cable crunch',
+      'Sit-up',
+      'Leg raise',
+      'Hanging knee raise',
+      'Russian twist',
+      'Ab wheel',
+      'Mountain climber',
+    ],
+    duration: ['Plank', 'Side plank'],
+  },
+  other: {
+    reps: ['Burpee', 'Kettlebell swing', 'Power clean'],
+    duration: ['Jump rope'],
+    distance: ['Running', 'Walking', 'Cycling', 'Rowing machine', 'Swimming'],
+  },
+};
+
+export const BUILT_IN_EXERCISES: readonly ExerciseDefinition[] = MUSCLE_GROUPS.flatMap(
+  (muscleGroup) =>
+    SET_MEASURES.flatMap((measure) =>
+      (EXERCISE_NAMES[muscleGroup][measure] ?? []).map((name) => ({ name, muscleGroup, measure })),
+    ),
+);
