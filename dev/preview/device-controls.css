@@ -1,7 +1,7 @@
 /* Collapsed, it fits inside the app's 16-point screen margin. */
 .device-controls {
   position: fixed;
-  top: 64px;
+  bottom: 96px;
   right: 0;
   z-index: 1;
   color-scheme: light dark;

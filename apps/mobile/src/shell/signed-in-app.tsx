@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { RecurringExpenseGenerator } from '../features/expenses';
 import { StepTrackingProvider } from '../features/steps';
 import { RestEndNotifier } from '../features/workouts';
 import { MainNavigator } from '../navigation/navigators';
@@ -34,6 +35,7 @@ function SignedInScreens(): ReactNode {
         <ConfirmProvider>
           <MainNavigator ScreenWrapper={ScreenErrorBoundary} />
           <RejectionNotifier />
+          <RecurringExpenseGenerator />
           <RestEndNotifier />
         </ConfirmProvider>
       </ScreenSlotsContext>
