@@ -12,8 +12,7 @@ import {
   CurrencyField,
   DateField,
   FormScreen,
-  OptionSheet,
-  PickerRow,
+  OptionRow,
   RowGroup,
   TextField,
   useFormatter,
@@ -129,22 +128,15 @@ export function ExpenseForm({
           maxDate={repeat === 'never' ? maxDate : undefined}
         />
         {repeatValues && (
-          <PickerRow
+          <OptionRow
             icon="repeat"
             title="Repeat"
             subtitle={
               dueCount > 1 ? `Adds ${formatCount(dueCount, 'expense')} up to today` : undefined
             }
-            value={REPEAT_LABELS[repeat]}
-            renderPicker={(closePicker) => (
-              <OptionSheet
-                title="Repeat"
-                options={buildOptions(repeatValues, REPEAT_LABELS)}
-                value={repeat}
-                onChange={chooseRepeat}
-                onClose={closePicker}
-              />
-            )}
+            options={buildOptions(repeatValues, REPEAT_LABELS)}
+            value={repeat}
+            onChange={chooseRepeat}
           />
         )}
         <CurrencyField
