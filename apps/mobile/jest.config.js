@@ -15,6 +15,9 @@ const UNCOMPILED_PACKAGES = [
   'internmap',
   'color',
   'burnt',
+  'ensure-string',
+  '@exodus/bytes',
+  '@noble',
 ];
 
 function createProject(preset, testMatch) {

@@ -16,6 +16,7 @@ import { createIdSequence } from './id-sequence';
 
 class InMemoryRecordStorage implements RecordStorage {
   private rowByKey = new Map<string, RecordRow>();
+  private readonly documentByKey = new Map<string, unknown>();
 
   readRows(keys: readonly RecordKey[]): Promise<RecordRow[]> {
     return Promise.resolve(keys.flatMap((key) => this.rowByKey.get(formatRecordKey(key)) ?? []));
@@ -42,6 +43,15 @@ class InMemoryRecordStorage implements RecordStorage {
 
   /** This store does not sync, so it keeps no queue. */
   appendMutations(): Promise<void> {
+    return Promise.resolve();
+  }
+
+  readDocument<Value>(key: string): Promise<Value | null> {
+    return Promise.resolve((this.documentByKey.get(key) as Value | undefined) ?? null);
+  }
+
+  writeDocument(key: string, value: unknown): Promise<void> {
+    this.documentByKey.set(key, value);
     return Promise.resolve();
   }
 

@@ -33,6 +33,7 @@ const MIGRATIONS: readonly string[] = [
 
   CREATE TABLE local_settings (key TEXT PRIMARY KEY, value TEXT NOT NULL);
   `,
+  'CREATE TABLE local_documents (key TEXT PRIMARY KEY, value TEXT NOT NULL);',
 ];
 
 export async function applyMigrations(connection: SqlConnection): Promise<void> {

@@ -87,6 +87,21 @@ export class SqliteRecordStorage implements RecordStorage {
     );
   }
 
+  async readDocument<Value>(key: string): Promise<Value | null> {
+    const [row] = await this.connection.selectRows<{ value: string }>(
+      'SELECT value FROM local_documents WHERE key = ?',
+      [key],
+    );
+    return row ? (JSON.parse(row.value) as Value) : null;
+  }
+
+  writeDocument(key: string, value: unknown): Promise<void> {
+    return this.connection.runStatement(
+      'INSERT OR REPLACE INTO local_documents (key, value) VALUES (?, ?)',
+      [key, JSON.stringify(value)],
+    );
+  }
+
   runTransaction<Result>(callback: () => Promise<Result>): Promise<Result> {
     return runTransaction(this.connection, callback);
   }

@@ -14,5 +14,8 @@ export interface RecordStorage {
   countRecords(collection: string, query: UntypedQuery): Promise<number>;
   writeRows(rows: readonly RecordRow[]): Promise<void>;
   appendMutations(mutations: readonly Mutation[]): Promise<void>;
+  /** A document is a JSON value that stays on this phone and, unlike a local setting, is read on demand. */
+  readDocument<Value>(key: string): Promise<Value | null>;
+  writeDocument(key: string, value: unknown): Promise<void>;
   runTransaction<Result>(callback: () => Promise<Result>): Promise<Result>;
 }
