@@ -2,16 +2,24 @@ import { toDisplayValue } from '@all-one/domain/units';
 import type { ReactNode } from 'react';
 import { useDisplayUnit, useProfile } from '../../services';
 import { PickerRow, RowGroup, SectionHeader, useFormatter } from '../../ui';
+import { StepGoalSheet } from '../steps';
 import { WaterGoalSheet } from '../water';
 
 export function DailyGoalsSection({ disabled }: { disabled: boolean }): ReactNode {
-  const { formatQuantity } = useFormatter();
-  const { waterGoalMl } = useProfile();
+  const { formatCount, formatQuantity } = useFormatter();
+  const { stepGoal, waterGoalMl } = useProfile();
   const volumeUnit = useDisplayUnit('volume');
   return (
     <>
       <SectionHeader title="Daily goals" />
       <RowGroup>
+        <PickerRow
+          icon="walk"
+          title="Step goal"
+          value={formatCount(stepGoal, 'step')}
+          disabled={disabled}
+          renderPicker={(closePicker) => <StepGoalSheet onClose={closePicker} />}
+        />
         <PickerRow
           icon="water-outline"
           title="Water goal"
