@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { getButton } from '../interactions';
 import { motionSensor, renderAppWithAdapters } from '../native-mocks';
 import { advanceTime, runAndFlush } from '../render-app';
@@ -56,6 +57,12 @@ describe('permission', () => {
 
     expect(screen.getByText('This phone has no step sensor')).toBeOnTheScreen();
   });
+});
+
+it('shows the Health Connect toggle on Android only', async () => {
+  await renderSteps();
+
+  expect(screen.queryByText('Sync Health Connect') !== null).toBe(Platform.OS === 'android');
 });
 
 describe('counting', () => {

@@ -6,7 +6,7 @@ const EQUIPMENT_WORDS = new Set(['barbell', 'dumbbell', 'cable', 'machine', 'ket
 
 /** For names that match no built-in exercise. */
 const KEYWORDS: Record<MuscleGroup, string[]> = {
-  chest: ['chest', 'pec'],
+  chest: ['chest', 'pec', 'bench'],
   back: ['back', 'lat', 'pulldown'],
   legs: ['leg', 'calf', 'glute', 'hip', 'hamstring', 'hamstring curl'],
   arms: ['biceps', 'triceps', 'forearm'],

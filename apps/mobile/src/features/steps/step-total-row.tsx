@@ -1,6 +1,7 @@
 import type { StepTotal } from '@all-one/domain/steps';
 import { memo, type ReactNode } from 'react';
-import { ListRow, Row, Tag, Text, useFormatter } from '../../ui';
+import { StyleSheet } from 'react-native';
+import { Column, Row, spacing, Tag, Text, useFormatter } from '../../ui';
 import { useStepEstimates } from './use-steps';
 
 export const StepTotalRow = memo(function StepTotalRow({
@@ -13,17 +14,25 @@ export const StepTotalRow = memo(function StepTotalRow({
   const { distanceText, distanceUnitLabel, kcalText } = useStepEstimates(stepCount);
   const sourceText = source === 'healthConnect' ? ' · Health Connect' : '';
   return (
-    <ListRow
-      title={formatRelativeDate(date)}
-      subtitle={`${distanceText} ${distanceUnitLabel} · ${kcalText} kcal${sourceText}`}
-      trailing={
-        <Row wraps gap="sm" justify="flex-end" style={{ maxWidth: '56%' }}>
-          {isGoalMet && <Tag label="Goal met" />}
-          <Text weight="semibold" isFigure>
-            {formatNumber(stepCount)}
-          </Text>
-        </Row>
-      }
-    />
+    <Row accessible wraps justify="space-between" style={styles.row}>
+      <Column style={styles.titles}>
+        <Text weight="medium">{formatRelativeDate(date)}</Text>
+        <Text
+          variant="caption"
+          color="textSecondary"
+        >{`${distanceText} ${distanceUnitLabel} · ${kcalText} kcal${sourceText}`}</Text>
+      </Column>
+      <Row gap="sm">
+        {isGoalMet && <Tag label="Goal met" />}
+        <Text weight="semibold" isFigure>
+          {formatNumber(stepCount)}
+        </Text>
+      </Row>
+    </Row>
   );
+});
+
+const styles = StyleSheet.create({
+  row: { columnGap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  titles: { flexShrink: 1 },
 });

@@ -51,7 +51,7 @@ function StepsContent(): ReactNode {
           message="Carry your phone on a walk, and your steps show here."
         />
       }
-      footer={healthConnectReader && <HealthPrivacyRow />}
+      footer={totals && healthConnectReader && <HealthPrivacyRow />}
     />
   );
 }

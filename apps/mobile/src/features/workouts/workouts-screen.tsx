@@ -1,5 +1,4 @@
-import { addDays } from '@all-one/domain/dates';
-import { filterExercises, type MuscleGroup } from '@all-one/domain/workouts';
+import type { MuscleGroup } from '@all-one/domain/workouts';
 import { useState, type ReactNode } from 'react';
 import type { RouteProps } from '../../navigation/stack';
 import {
@@ -16,8 +15,9 @@ import {
 } from '../../ui';
 import { MUSCLE_GROUP_LABELS, MUSCLE_GROUP_OPTIONS } from './labels';
 import { RoutineList } from './routines/routine-list';
+import { usePeriodWorkouts } from './use-period-workouts';
 import { useStartWorkout } from './use-start-workout';
-import { useWeekOverview, useWorkouts } from './use-workouts';
+import { useWeekOverview } from './use-workouts';
 import { WeekOverviewCard } from './week-overview-card';
 import { WorkoutChartCards } from './workout-chart-cards';
 import { WorkoutRow } from './workout-row';
@@ -32,17 +32,14 @@ export function WorkoutsScreen({ navigation }: RouteProps<'Workouts'>): ReactNod
   const { startEmptyWorkout } = useStartWorkout();
   const [muscleGroup, setMuscleGroup] = useState<MuscleGroup | null>(null);
   const periodControl = usePeriod('week');
-  const { period, isCurrent } = periodControl;
+  const { period } = periodControl;
   const overview = useWeekOverview();
-  // This week's list continues into last week, so that those workouts can be repeated from here.
-  const listStartDate =
-    isCurrent && period.unit === 'week' ? addDays(period.startDate, -7) : period.startDate;
-  const workouts = useWorkouts({ startDate: listStartDate, endDate: period.endDate })?.filter(
-    ({ exercises }) => !muscleGroup || filterExercises(exercises, muscleGroup).length > 0,
-  );
-  const chartedWorkouts = workouts
-    ?.filter(({ date }) => date >= period.startDate)
-    .map((workout) => ({ ...workout, exercises: filterExercises(workout.exercises, muscleGroup) }));
+  const history = usePeriodWorkouts(periodControl, muscleGroup);
+  const sections =
+    history &&
+    buildDateSections(history.listedWorkouts, formatter, (_, date) =>
+      date < history.period.startDate ? 'Last week' : '',
+    );
 
   return (
     <Screen
@@ -68,17 +65,13 @@ export function WorkoutsScreen({ navigation }: RouteProps<'Workouts'>): ReactNod
               <RoutineList />
               <PeriodSelector control={periodControl} />
               <FilterChips options={FILTER_OPTIONS} value={muscleGroup} onChange={setMuscleGroup} />
-              {chartedWorkouts && <WorkoutChartCards period={period} workouts={chartedWorkouts} />}
+              {history && (
+                <WorkoutChartCards period={history.period} workouts={history.chartedWorkouts} />
+              )}
             </>
           )
         }
-        sections={
-          overview &&
-          workouts &&
-          buildDateSections(workouts, formatter, (_, date) =>
-            date < period.startDate ? 'Last week' : '',
-          )
-        }
+        sections={overview && sections}
         renderItem={(workout) => <WorkoutRow workout={workout} muscleGroup={muscleGroup} />}
         emptyState={
           <EmptyState

@@ -13,6 +13,8 @@ import { RECORD_LABELS } from '../labels';
 import { useWorkoutFormatter } from '../use-workout-formatter';
 
 const MAX_POINT_COUNT = 60;
+/** A chart of more days than this is labelled by month and year. */
+const MAX_DAY_LABEL_SPAN = 90;
 /** The fraction of the plot's width before the first point and after the last, which their labels need. */
 const PLOT_MARGIN = 0.08;
 
@@ -30,6 +32,8 @@ function ProgressChartCard({
   const endDate = bestValues.at(-1)?.date;
   if (!startDate || !endDate || startDate === endDate) return null;
 
+  const labelStyle =
+    countDaysBetween(startDate, endDate) > MAX_DAY_LABEL_SPAN ? 'monthYear' : 'dayMonth';
   const getPosition = (date: string): number =>
     PLOT_MARGIN +
     ((1 - 2 * PLOT_MARGIN) * countDaysBetween(startDate, date)) /
@@ -48,7 +52,7 @@ function ProgressChartCard({
         points={points}
         xLabels={[startDate, endDate].map((date) => ({
           position: getPosition(date),
-          text: formatDate(date, 'dayMonth'),
+          text: formatDate(date, labelStyle),
         }))}
         formatTick={metric === 'durationSeconds' ? formatDuration : undefined}
       />

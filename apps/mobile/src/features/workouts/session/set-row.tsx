@@ -34,7 +34,7 @@ interface SetRowProps {
   previousSet: ExerciseSet | undefined;
   brokenRecord: RecordMetric | undefined;
   columns: readonly SetColumn[];
-  onChange: (patch: ExerciseSet) => void;
+  onChange: (patch: ExerciseSet) => Promise<boolean>;
   onComplete: () => void;
   onDelete: () => void;
 }
@@ -77,7 +77,6 @@ export function SetRow({
       });
       return;
     }
-    setDrafts({});
     Keyboard.dismiss();
     onComplete();
   }

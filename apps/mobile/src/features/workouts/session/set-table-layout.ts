@@ -6,7 +6,7 @@ export const tableStyles = StyleSheet.create({
   table: { marginHorizontal: -spacing.sm },
   row: { borderRadius: radius.sm },
   numberColumn: { width: 32 },
-  previousColumn: { flex: 4, minWidth: 0 },
+  previousColumn: { flex: 4, minWidth: 0, marginLeft: spacing.xs },
   valueColumn: { flex: 3, minWidth: MIN_TOUCH_SIZE, marginLeft: spacing.xs },
   doneColumn: { width: MIN_TOUCH_SIZE },
 });

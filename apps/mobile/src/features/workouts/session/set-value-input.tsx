@@ -2,7 +2,7 @@ import { formatNumberInput, parseNumber } from '@all-one/domain/numbers';
 import { toDisplayValue, toStoredValue } from '@all-one/domain/units';
 import { getNumberInputError, getQuantityInputRules } from '@all-one/domain/validation';
 import { SET_FIELD_RANGES, type SetColumn } from '@all-one/domain/workouts';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import {
   FONT_FAMILIES,
@@ -38,7 +38,7 @@ interface SetValueInputProps {
 
   isCompleted: boolean;
   onDraftChange: (draft: ValueDraft | undefined) => void;
-  onSave: (storedValue: number | undefined) => void;
+  onSave: (storedValue: number | undefined) => Promise<boolean>;
 }
 
 /** Saves on each keystroke, so that a killed app loses nothing. */
@@ -53,6 +53,7 @@ export function SetValueInput({
 }: SetValueInputProps): ReactNode {
   const palette = usePalette();
   const { locale } = useFormatter();
+  const latestSaveRef = useRef<Promise<boolean>>(null);
   const storedText = formatNumberInput(
     storedValue && toDisplayValue(storedValue, column.unit),
     locale,
@@ -65,9 +66,16 @@ export function SetValueInput({
       text.trim() === '' && allowsEmptyText ? undefined : getSetInputError(text, column, locale);
     const value = parseNumber(text, locale);
     onDraftChange({ text, initialValue, errorMessage });
+    const typedValue = value === null ? undefined : toStoredValue(value, column.unit);
     // Invalid text restores initialValue: typing 1000 reps has saved 100 on the way.
-    if (errorMessage) onSave(initialValue);
-    else onSave(value === null ? undefined : toStoredValue(value, column.unit));
+    latestSaveRef.current = onSave(errorMessage ? initialValue : typedValue);
+  }
+
+  // A valid draft stays until its save has finished, so that the old value does not reappear meanwhile.
+  async function handleBlur(): Promise<void> {
+    const save = latestSaveRef.current;
+    await save;
+    if (save === latestSaveRef.current && !draft?.errorMessage) onDraftChange(undefined);
   }
 
   return (
@@ -75,7 +83,7 @@ export function SetValueInput({
       aria-label={accessibilityLabel}
       value={draft?.text ?? storedText}
       onChangeText={handleTextChange}
-      onBlur={() => onDraftChange(draft?.errorMessage ? draft : undefined)}
+      onBlur={handleBlur}
       inputMode={column.unit.fractionDigitCount > 0 ? 'decimal' : 'numeric'}
       returnKeyType="done"
       selectTextOnFocus
