@@ -60,6 +60,25 @@ const config: ExpoConfig = {
       },
     ],
     'expo-sqlite',
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          {
+            name: 'Today',
+            label: 'Water and habits',
+            description: 'Log today’s water and habits in one tap.',
+            minWidth: '250dp',
+            minHeight: '180dp',
+            targetCellWidth: 4,
+            targetCellHeight: 3,
+            resizeMode: 'horizontal|vertical',
+            // The shortest period that Android allows.
+            updatePeriodMillis: 30 * 60_000,
+          },
+        ],
+      },
+    ],
     'react-native-health-connect',
   ],
 };

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type {
+  NotificationResponseHandler,
   Notifications,
   ScheduledNotification,
 } from '../../apps/mobile/src/services/notifications';
@@ -10,11 +11,15 @@ export class FakeNotifications implements Notifications {
   /** The user's answer to the permission prompt. */
   promptResult: PermissionState = 'granted';
   readonly openExactAlarmSettings = null;
+  readonly maxPendingCount = 64;
+  /** Delivered and not dismissed. */
+  readonly shownNotifications = new Map<string, ScheduledNotification>();
   readonly pendingNotifications = new Map<string, ScheduledNotification>();
   /** A log, which cancelling does not change. */
   readonly deliveredNotifications: StoreApi<ScheduledNotification[]> = createStore<
     ScheduledNotification[]
   >(() => []);
+  private handleResponse?: NotificationResponseHandler;
 
   getPermission(): Promise<PermissionState> {
     return Promise.resolve(this.permission);
@@ -36,18 +41,54 @@ export class FakeNotifications implements Notifications {
 
   cancelNotification(id: string): Promise<void> {
     this.pendingNotifications.delete(id);
+    this.shownNotifications.delete(id);
     return Promise.resolve();
   }
 
   cancelAllNotifications(): Promise<void> {
     this.pendingNotifications.clear();
+    this.shownNotifications.clear();
     return Promise.resolve();
   }
 
-  private deliverNotification(notification: ScheduledNotification): void {
+  listNotificationIds(): Promise<string[]> {
+    return Promise.resolve([
+      ...this.pendingNotifications.keys(),
+      ...this.shownNotifications.keys(),
+    ]);
+  }
+
+  setResponseHandler(handleResponse: NotificationResponseHandler): Promise<void> {
+    this.handleResponse = handleResponse;
+    return Promise.resolve();
+  }
+
+  /** Earliest first. */
+  listPendingNotifications(): ScheduledNotification[] {
+    return [...this.pendingNotifications.values()].sort(
+      (a, b) => a.triggerTime.getTime() - b.triggerTime.getTime(),
+    );
+  }
+
+  /** Presses an action as on Android, or the notification itself when `actionId` is null. */
+  async emitResponse(
+    { id, channel, payload }: ScheduledNotification,
+    actionId: string | null,
+  ): Promise<void> {
+    await this.handleResponse?.({
+      notificationId: id,
+      channel,
+      payload,
+      actionId,
+      opensApp: actionId === null,
+    });
+  }
+
+  deliverNotification(notification: ScheduledNotification): void {
     if (this.pendingNotifications.get(notification.id) !== notification) return;
     this.pendingNotifications.delete(notification.id);
-    if (this.permission === 'granted')
-      this.deliveredNotifications.setState((delivered) => [...delivered, notification], true);
+    if (this.permission !== 'granted') return;
+    this.shownNotifications.set(notification.id, notification);
+    this.deliveredNotifications.setState((delivered) => [...delivered, notification], true);
   }
 }

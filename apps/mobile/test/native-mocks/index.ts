@@ -17,6 +17,10 @@ jest.mock('expo', () => ({
       ? jest.requireActual('./motion-sensor').getStepRecordingModule()
       : jest.requireActual('expo').requireOptionalNativeModule(name),
 }));
+jest.mock(
+  'expo-task-manager',
+  () => jest.requireActual('./notification-center').expoTaskManagerMock,
+);
 jest.mock('expo-sensors', () => jest.requireActual('./motion-sensor').expoSensorsMock);
 jest.mock(
   'expo-notifications',

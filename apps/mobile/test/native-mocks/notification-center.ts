@@ -9,6 +9,11 @@ export const notificationCenter = {
     this.foregroundHandler = null;
     this.pendingRequests = new Map();
     this.shownTitles = [];
+    this.actionsByCategoryId = new Map();
+    this.lastResponse = null;
+    this.responseListener = null;
+    this.taskByName = new Map();
+    this.registeredTask = null;
   },
 
   /** The system needs no JavaScript timer, so a test calls this after it moves the clock. Resolves to every title shown so far. */
@@ -41,6 +46,22 @@ async function getPermissionsAsync() {
 export const expoNotificationsMock = {
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
+  DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
+  addNotificationResponseReceivedListener(listener) {
+    notificationCenter.responseListener = listener;
+  },
+  getLastNotificationResponse: () => notificationCenter.lastResponse,
+  clearLastNotificationResponse() {
+    notificationCenter.lastResponse = null;
+  },
+  async registerTaskAsync(taskName) {
+    notificationCenter.registeredTask = notificationCenter.taskByName.get(taskName);
+  },
+  async setNotificationCategoryAsync(categoryId, actions) {
+    notificationCenter.actionsByCategoryId.set(categoryId, actions);
+  },
+  getAllScheduledNotificationsAsync: async () => [...notificationCenter.pendingRequests.values()],
+  getPresentedNotificationsAsync: async () => [],
   getPermissionsAsync,
   requestPermissionsAsync() {
     if (notificationCenter.permission === 'undetermined')
@@ -71,4 +92,10 @@ export const expoNotificationsMock = {
   },
   dismissNotificationAsync: async () => undefined,
   dismissAllNotificationsAsync: async () => undefined,
+};
+
+export const expoTaskManagerMock = {
+  defineTask(taskName, task) {
+    notificationCenter.taskByName.set(taskName, task);
+  },
 };

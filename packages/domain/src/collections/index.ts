@@ -8,6 +8,7 @@ import { goalCollections } from '../goals/schemas';
 import { habitCollections } from '../habits/schemas';
 import { moodCollections } from '../mood/schemas';
 import { profileCollections } from '../profile/schemas';
+import { reminderCollections } from '../reminders/schemas';
 import { stepCollections } from '../steps/schemas';
 import { waterCollections } from '../water/schemas';
 import { workoutCollections } from '../workouts/schemas';
@@ -23,6 +24,7 @@ const COLLECTIONS = {
   ...habitCollections,
   ...moodCollections,
   ...profileCollections,
+  ...reminderCollections,
   ...stepCollections,
   ...waterCollections,
   ...workoutCollections,
