@@ -83,6 +83,7 @@ export function formatDateRange(
   today: LocalDate,
   locale: string,
 ): string {
+  if (startDate === endDate) return formatRelativeDate(startDate, today, locale);
   const endStyle = isSameYear(endDate, today) ? 'dayMonth' : 'dayMonthYear';
   return `${formatDate(startDate, 'dayMonth', locale)} – ${formatDate(endDate, endStyle, locale)}`;
 }

@@ -11,10 +11,12 @@ import {
 } from '../validation';
 import {
   GOAL_CATEGORIES,
+  GOAL_SOURCES,
   GOAL_UNITS,
   goalTitleSchema,
   type Goal,
   type GoalCategory,
+  type GoalSource,
   type GoalUnit,
 } from './schemas';
 
@@ -33,6 +35,9 @@ export interface GoalFormValues {
   currency: CurrencyCode;
   targetText: string;
   startText: string;
+  source: GoalSource | 'manual';
+  habitId: string;
+  startDate: LocalDate;
   deadline: LocalDate;
 }
 
@@ -62,6 +67,22 @@ export function getFormCurrency({
   return unit === 'money' ? currency : undefined;
 }
 
+function getFormSource({ unit, source }: GoalFormValues): GoalSource | undefined {
+  return unit === 'count' && source !== 'manual' ? source : undefined;
+}
+
+function getHabitError(habitId: string, values: GoalFormValues): string | undefined {
+  return getFormSource(values) === 'habitChecks' && !habitId
+    ? 'Choose the habit to count'
+    : undefined;
+}
+
+function getStartDateError(startDate: LocalDate, values: GoalFormValues): string | undefined {
+  return getFormSource(values) && startDate > values.deadline
+    ? 'Choose a date up to the deadline'
+    : undefined;
+}
+
 export function createGoalFormSchema(locale: string): Schema<GoalFormValues> {
   function getStartError(values: GoalFormValues): string | undefined {
     return getGoalValueError(values.startText, { currency: getFormCurrency(values), locale }, true);
@@ -83,21 +104,27 @@ export function createGoalFormSchema(locale: string): Schema<GoalFormValues> {
     currency: currencySchema.required(),
     targetText: createInputSchema<GoalFormValues>((_, values) => getTargetError(values)),
     startText: createInputSchema<GoalFormValues>((_, values) => getStartError(values)),
+    source: string()
+      .oneOf([...GOAL_SOURCES, 'manual'] as const)
+      .required(),
+    habitId: createInputSchema(getHabitError),
+    startDate: createInputSchema(getStartDateError),
     deadline: localDateSchema.required(),
   });
 }
 
-export function parseGoalForm(
-  values: GoalFormValues,
-  locale: string,
-): Omit<Goal, 'currentValue' | 'startDate'> {
-  const { title, category, unit, deadline } = values;
+export function parseGoalForm(values: GoalFormValues, locale: string): Omit<Goal, 'currentValue'> {
+  const { title, category, unit, startDate, deadline } = values;
+  const source = getFormSource(values);
   const format = { currency: getFormCurrency(values), locale };
   return {
     title,
     category,
     unit,
+    startDate,
     deadline,
+    source,
+    habitId: source === 'habitChecks' ? values.habitId : undefined,
     currency: format.currency,
     startValue: parseGoalValue(values.startText, format),
     targetValue: parseGoalValue(values.targetText, format),

@@ -15,6 +15,15 @@ export type GoalCategory = (typeof GOAL_CATEGORIES)[number];
 export const GOAL_UNITS = ['count', 'money'] as const;
 export type GoalUnit = (typeof GOAL_UNITS)[number];
 
+export const GOAL_SOURCES = [
+  'workouts',
+  'steps',
+  'habitChecks',
+  'waterGoalDays',
+  'assignments',
+] as const;
+export type GoalSource = (typeof GOAL_SOURCES)[number];
+
 export const goalTitleSchema = createNameSchema('Give the goal a title');
 
 /** A count, or minor units of the goal's currency. */
@@ -31,6 +40,12 @@ const goalSchema = object({
   targetValue: goalValueSchema.moreThan(ref('startValue')),
   startDate: localDateSchema,
   deadline: localDateSchema.required(),
+  /** Set on a linked goal, whose progress is derived from another tracker's records. */
+  source: string().oneOf(GOAL_SOURCES),
+  habitId: recordIdSchema.when('source', {
+    is: 'habitChecks',
+    then: (schema) => schema.required(),
+  }),
 });
 export type Goal = InferType<typeof goalSchema>;
 

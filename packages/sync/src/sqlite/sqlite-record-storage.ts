@@ -45,6 +45,7 @@ export class SqliteRecordStorage implements RecordStorage {
   }
 
   async queryRecords(collection: string, query: UntypedQuery): Promise<UntypedRecord[]> {
+    if (query.ids?.length === 0 || query.parentIds?.length === 0) return [];
     const source = buildQuerySource(collection, query);
     const direction = query.order === 'descending' ? 'DESC' : 'ASC';
     // SQLite folds the case of ASCII letters only, so text search and its limit run in JavaScript.
