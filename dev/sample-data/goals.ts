@@ -87,7 +87,7 @@ function generateGoal(
 
 /** About 1.2 records a day. */
 export function generateGoalHistory(context: SampleContext): Write[] {
-  return GOAL_SERIES.flatMap((series) => {
+  const manualGoalWrites = GOAL_SERIES.flatMap((series) => {
     const { titles, daysLeft, durationDays } = series;
     const goalCount = Math.floor((context.dates.length + daysLeft) / durationDays);
     const repeatedTitles = Array.from({ length: goalCount }, () => titles)
@@ -97,4 +97,16 @@ export function generateGoalHistory(context: SampleContext): Write[] {
       generateGoal(series, title, addDays(context.today, daysLeft - index * durationDays), context),
     );
   });
+  const linkedGoalWrite = buildSetWrite('goals', context.random.nextUuid(), {
+    title: 'Work out 50 times',
+    category: 'fitness',
+    unit: 'count',
+    source: 'workouts',
+    startValue: 0,
+    currentValue: 0,
+    targetValue: 50,
+    startDate: addDays(context.today, -70),
+    deadline: addDays(context.today, 45),
+  });
+  return [...manualGoalWrites, linkedGoalWrite];
 }

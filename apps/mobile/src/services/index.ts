@@ -6,6 +6,7 @@ export type * from './session-manager';
 export * from './today-provider';
 export * from './use-commit-writes';
 export * from './use-daily-goal';
+export * from './use-daily-totals';
 export * from './use-device-state';
 export * from './use-records';
 export * from './use-update-profile';

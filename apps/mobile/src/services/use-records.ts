@@ -43,6 +43,36 @@ export function useRecords<Name extends CollectionName>(
   );
 }
 
+type RecordSet<Name extends CollectionName> = { [Key in Name]: StoredRecord<Key>[] };
+
+/** The live results of one query per collection, in a single render once all have loaded. */
+export function useRecordSet<Name extends CollectionName>(queries: { [Key in Name]: Query<Key> }):
+  RecordSet<Name> | undefined {
+  const { dataStore } = useSession();
+  return useSubscription<RecordSet<Name>>(
+    JSON.stringify(queries),
+    undefined,
+    ({ onChange, onError }) => {
+      const collections = Object.keys(queries) as Name[];
+      const recordsByCollection = new Map<string, unknown>();
+
+      function setRecords(collection: Name, records: unknown): void {
+        recordsByCollection.set(collection, records);
+        if (recordsByCollection.size === collections.length)
+          onChange(Object.fromEntries(recordsByCollection) as RecordSet<Name>);
+      }
+
+      const unsubscribers = collections.map((collection) =>
+        dataStore.subscribe(collection, queries[collection], {
+          onChange: (records) => setRecords(collection, records),
+          onError,
+        }),
+      );
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    },
+  );
+}
+
 /** Undefined while it loads, and null when the record does not exist. */
 export function useRecord<Name extends CollectionName>(
   collection: Name,

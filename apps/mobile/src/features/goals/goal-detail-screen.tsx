@@ -1,4 +1,4 @@
-import { calculateGoalPercent } from '@all-one/domain/goals';
+import { calculateGoalPercent, listGoalUpdates, resolveLinkedGoal } from '@all-one/domain/goals';
 import { useState, type ReactNode } from 'react';
 import type { RouteProps } from '../../navigation/stack';
 import { useCloseWhenDeleted } from '../../navigation/use-close-when-deleted';
@@ -21,15 +21,20 @@ import { CATEGORY_ICONS, describeGoalStatus, formatGoalChange } from './goal-lab
 import { GoalPaceCard } from './goal-pace-card';
 import { GoalProgressControls } from './goal-progress-controls';
 import { ProgressSheet } from './progress-sheet';
+import { useLinkedDays } from './use-linked-goals';
 
 export function GoalDetailScreen({ navigation, route }: RouteProps<'GoalDetail'>): ReactNode {
   const { goalId } = route.params;
   const formatter = useFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const goal = useRecord('goals', goalId);
-  const entries = useRecords('goalEntries', { parentIds: [goalId], order: 'descending' });
-  useCloseWhenDeleted(goal);
-  if (!goal || !entries) return <Screen title="" />;
+  const storedGoal = useRecord('goals', goalId);
+  const entries = useRecords('goalEntries', { parentIds: [goalId] });
+  const days = useLinkedDays(storedGoal ? [storedGoal] : []);
+  useCloseWhenDeleted(storedGoal);
+  if (!storedGoal || !entries || !days) return <Screen title={storedGoal?.title ?? ''} />;
+
+  const goal = resolveLinkedGoal(storedGoal, days);
+  const updates = listGoalUpdates([goal], entries, days);
 
   return (
     <Screen
@@ -58,10 +63,10 @@ export function GoalDetailScreen({ navigation, route }: RouteProps<'GoalDetail'>
               </Row>
               <GoalProgressControls goal={goal} onPressCustomAmount={() => setIsSheetOpen(true)} />
             </Card>
-            <GoalPaceCard goal={goal} entries={entries} />
+            <GoalPaceCard goal={goal} entries={updates} />
           </>
         }
-        sections={[{ key: 'history', title: 'History', items: entries }]}
+        sections={[{ key: 'history', title: 'History', items: updates }]}
         renderItem={(entry) => (
           <ListRow
             title={formatGoalChange(goal, entry.amount, formatter)}
@@ -72,7 +77,11 @@ export function GoalDetailScreen({ navigation, route }: RouteProps<'GoalDetail'>
           <EmptyState
             icon="flag-variant"
             title="No progress yet"
-            message="Tap +1 or +5 above when you get closer."
+            message={
+              goal.source
+                ? 'Keep logging in the linked tracker, and this goal counts by itself.'
+                : 'Tap +1 or +5 above when you get closer.'
+            }
           />
         }
       />

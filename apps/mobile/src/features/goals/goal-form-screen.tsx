@@ -3,6 +3,7 @@ import {
   createGoalFormSchema,
   formatGoalValueInput,
   getFormCurrency,
+  getGoalRange,
   GOAL_CATEGORIES,
   GOAL_UNITS,
   parseGoalForm,
@@ -25,6 +26,7 @@ import {
   useValidatedForm,
 } from '../../ui';
 import { CATEGORY_ICONS, CATEGORY_LABELS } from './goal-labels';
+import { GoalSourceFields } from './goal-source-fields';
 import { GoalValueField } from './goal-value-field';
 import { useGoalActions } from './use-goal-actions';
 
@@ -52,6 +54,9 @@ export function GoalFormScreen({ route }: RouteProps<'GoalForm'>): ReactNode {
     startText: goal
       ? formatGoalValueInput(goal.startValue, { currency: goal.currency, locale })
       : '',
+    source: goal?.source ?? 'manual',
+    habitId: goal?.habitId ?? '',
+    startDate: goal ? getGoalRange(goal).startDate : today,
     deadline: goal?.deadline ?? addDays(today, DEFAULT_DURATION_DAYS),
   });
   const { control } = form;
@@ -61,7 +66,7 @@ export function GoalFormScreen({ route }: RouteProps<'GoalForm'>): ReactNode {
     const fields = parseGoalForm(values, locale);
     return goal
       ? updateGoal(goal, fields)
-      : createGoal({ ...fields, currentValue: fields.startValue, startDate: today });
+      : createGoal({ ...fields, currentValue: fields.startValue });
   }
 
   return (
@@ -100,6 +105,7 @@ export function GoalFormScreen({ route }: RouteProps<'GoalForm'>): ReactNode {
           />
         )}
       </Card>
+      {!currency && <GoalSourceFields control={control} isEditing={goal !== undefined} />}
       <RowGroup>
         <DateField
           control={control}

@@ -1,6 +1,6 @@
 import { groupBy, sumBy } from '@all-one/domain/arrays';
 import { listDates } from '@all-one/domain/dates';
-import { calculatePercentGain } from '@all-one/domain/goals';
+import { calculatePercentGain, listGoalUpdates } from '@all-one/domain/goals';
 import { pluralizeNoun } from '@all-one/domain/numbers';
 import type { ReactNode } from 'react';
 import type { RouteProps } from '../../navigation/stack';
@@ -26,6 +26,7 @@ import {
 } from '../../ui';
 import { CATEGORY_ICONS, formatGoalChange } from './goal-labels';
 import type { StoredGoal } from './use-goal-actions';
+import { useLinkedDays } from './use-linked-goals';
 
 function GoalGainRow({ goal, amount }: { goal: StoredGoal; amount: number }): ReactNode {
   const formatter = useFormatter();
@@ -49,12 +50,10 @@ export function GoalHistoryScreen({ navigation }: RouteProps<'GoalHistory'>): Re
   const periodControl = usePeriod('week');
   const { period } = periodControl;
   const goals = useRecords('goals');
-  const storedEntries = useRecords('goalEntries', { dateRange: period, order: 'descending' });
-  const goalById = new Map(goals?.map((goal) => [goal.id, goal]));
-  const entries = (storedEntries ?? []).flatMap((entry) => {
-    const goal = goalById.get(entry.goalId);
-    return goal ? [{ ...entry, goal }] : [];
-  });
+  const storedEntries = useRecords('goalEntries', { dateRange: period });
+  const linkedDays = useLinkedDays(goals, period);
+  const isLoaded = goals && storedEntries && linkedDays;
+  const entries = isLoaded ? listGoalUpdates(goals, storedEntries, linkedDays) : [];
   const entriesByGoal = groupBy(entries, (entry) => entry.goal);
   const entriesByDate = groupBy(entries, (entry) => entry.date);
   const days = listDates(period).map((date) => ({
@@ -105,7 +104,7 @@ export function GoalHistoryScreen({ navigation }: RouteProps<'GoalHistory'>): Re
             )}
           </>
         }
-        sections={goals && storedEntries && buildDateSections(entries, formatter)}
+        sections={isLoaded && buildDateSections(entries, formatter)}
         renderItem={({ goal, amount }) => (
           <ListRow
             leading={<IconBadge name={CATEGORY_ICONS[goal.category]} size={32} />}

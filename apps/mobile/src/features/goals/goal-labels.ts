@@ -1,4 +1,10 @@
-import { countDaysLeft, getGoalStatus, type Goal, type GoalCategory } from '@all-one/domain/goals';
+import {
+  countDaysLeft,
+  getGoalStatus,
+  type Goal,
+  type GoalCategory,
+  type GoalSource,
+} from '@all-one/domain/goals';
 import type { Formatter, IconName } from '../../ui';
 
 export const CATEGORY_LABELS: Record<GoalCategory, string> = {
@@ -15,6 +21,14 @@ export const CATEGORY_ICONS: Record<GoalCategory, IconName> = {
   fitness: 'run',
   health: 'heart-pulse',
   learning: 'book-open-variant',
+};
+
+export const SOURCE_LABELS: Record<GoalSource, string> = {
+  workouts: 'Workouts done',
+  steps: 'Steps walked',
+  habitChecks: 'Checks of a habit',
+  waterGoalDays: 'Days at the water goal',
+  assignments: 'Assignments finished',
 };
 
 export function formatGoalValue({ currency }: Goal, value: number, formatter: Formatter): string {

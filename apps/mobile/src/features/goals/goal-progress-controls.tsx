@@ -1,7 +1,7 @@
 import { calculateGoalPercent, getGoalUnitAmount } from '@all-one/domain/goals';
 import type { ReactNode } from 'react';
-import { Button, ProgressBar, Row, Text, useFormatter } from '../../ui';
-import { formatGoalValue } from './goal-labels';
+import { Button, ProgressBar, Row, Tag, Text, useFormatter } from '../../ui';
+import { formatGoalValue, SOURCE_LABELS } from './goal-labels';
 import { useGoalActions, type StoredGoal } from './use-goal-actions';
 
 const QUICK_STEPS = [1, 5];
@@ -27,23 +27,27 @@ export function GoalProgressControls({
           </Text>{' '}
           of {formatGoalValue(goal, goal.targetValue, formatter)}
         </Text>
-        <Row wraps gap="sm" justify="flex-end" style={{ flexShrink: 1 }}>
-          {onPressCustomAmount && (
-            <Button
-              label="Custom"
-              accessibilityLabel={`Custom amount for ${goal.title}`}
-              onPress={onPressCustomAmount}
-            />
-          )}
-          {QUICK_STEPS.map((step) => (
-            <Button
-              key={step}
-              label={`+${step}`}
-              accessibilityLabel={`+${step} for ${goal.title}`}
-              onPress={() => addProgress(goal, step * getGoalUnitAmount(goal))}
-            />
-          ))}
-        </Row>
+        {goal.source ? (
+          <Tag icon="link-variant" label={SOURCE_LABELS[goal.source]} />
+        ) : (
+          <Row wraps gap="sm" justify="flex-end" style={{ flexShrink: 1 }}>
+            {onPressCustomAmount && (
+              <Button
+                label="Custom"
+                accessibilityLabel={`Custom amount for ${goal.title}`}
+                onPress={onPressCustomAmount}
+              />
+            )}
+            {QUICK_STEPS.map((step) => (
+              <Button
+                key={step}
+                label={`+${step}`}
+                accessibilityLabel={`+${step} for ${goal.title}`}
+                onPress={() => addProgress(goal, step * getGoalUnitAmount(goal))}
+              />
+            ))}
+          </Row>
+        )}
       </Row>
     </>
   );

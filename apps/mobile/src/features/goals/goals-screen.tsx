@@ -1,3 +1,4 @@
+import { addDays } from '@all-one/domain/dates';
 import {
   getGoalStatus,
   GOAL_CATEGORIES,
@@ -28,6 +29,7 @@ import { GoalCard } from './goal-card';
 import { CATEGORY_LABELS } from './goal-labels';
 import { ProgressSheet } from './progress-sheet';
 import type { StoredGoal } from './use-goal-actions';
+import { useResolvedGoals } from './use-linked-goals';
 
 const FILTER_OPTIONS: Option<GoalCategory | undefined>[] = [
   { value: undefined, label: 'All' },
@@ -59,7 +61,14 @@ export function GoalsScreen({ navigation }: RouteProps<'Goals'>): ReactNode {
   const today = useToday();
   const [category, setCategory] = useState<GoalCategory>();
   const [sheetGoal, setSheetGoal] = useState<StoredGoal | null>(null);
-  const goals = useRecords('goals')?.filter((goal) => !category || goal.category === category);
+  const currentGoals = useResolvedGoals(useRecords('goals', { dateRange: { startDate: today } }));
+  const storedPastGoals = useRecords('goals', { dateRange: { endDate: addDays(today, -1) } });
+  // Past linked goals can need years of records, so they are resolved after the current ones.
+  const pastGoals = useResolvedGoals(currentGoals && storedPastGoals);
+  const loadedGoals = [...(pastGoals ?? []), ...(currentGoals ?? [])].filter(
+    (goal) => !category || goal.category === category,
+  );
+  const goals = pastGoals || loadedGoals.length > 0 ? loadedGoals : undefined;
   const openForm = (): void => navigation.navigate('GoalForm', { category });
 
   const sections = goals && [

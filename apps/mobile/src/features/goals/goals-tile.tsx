@@ -4,13 +4,14 @@ import { useAppNavigation } from '../../navigation/stack';
 import { useRecords } from '../../services';
 import { ProgressBar, Tile, useFormatter } from '../../ui';
 import { useGoalActions } from './use-goal-actions';
+import { useResolvedGoals } from './use-linked-goals';
 
 /** Shows the active goal with the nearest deadline. */
 export function GoalsTile(): ReactNode {
   const navigation = useAppNavigation();
   const { formatNumber, formatPercent, today } = useFormatter();
   const { addProgress } = useGoalActions();
-  const goals = useRecords('goals', { dateRange: { startDate: today } });
+  const goals = useResolvedGoals(useRecords('goals', { dateRange: { startDate: today } }));
   const goal = goals?.find((candidate) => getGoalStatus(candidate, today) === 'active');
   const openGoals = (): void => navigation.navigate('Goals');
 
@@ -39,11 +40,15 @@ export function GoalsTile(): ReactNode {
       onPress={openGoals}
       summary={{ value: formatPercent(percent), caption: goal.title }}
       chart={<ProgressBar progress={percent / 100} />}
-      action={{
-        label: '+1',
-        accessibilityLabel: `+1 for ${goal.title}`,
-        onPress: () => addProgress(goal, getGoalUnitAmount(goal)),
-      }}
+      action={
+        goal.source
+          ? undefined
+          : {
+              label: '+1',
+              accessibilityLabel: `+1 for ${goal.title}`,
+              onPress: () => addProgress(goal, getGoalUnitAmount(goal)),
+            }
+      }
     />
   );
 }

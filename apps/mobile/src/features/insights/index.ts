@@ -1,1 +1,1 @@
-export const insightScreens = null;
+export { insightScreens } from './screens';

@@ -1,2 +1,3 @@
 export { MoodTile } from './mood-tile';
 export { moodScreens } from './screens';
+export { MOOD_LABELS } from './mood-labels';

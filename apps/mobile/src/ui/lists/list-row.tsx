@@ -12,6 +12,8 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
   /** Secondary text at the end of the row. */
   value?: string;
   valueColor?: ColorName;
+  /** Replaces `value`. Like it, this moves below the title when both do not fit. */
+  figures?: ReactNode;
   leading?: ReactNode;
   /** Non-interactive content after `value`. */
   trailing?: ReactNode;
@@ -28,6 +30,7 @@ export function ListRow({
   subtitle,
   value,
   valueColor = 'textSecondary',
+  figures,
   leading,
   trailing,
   control,
@@ -51,6 +54,7 @@ export function ListRow({
             </Text>
           )}
         </View>
+        {figures}
         {value !== undefined && (
           <Text variant="label" color={valueColor}>
             {value}
