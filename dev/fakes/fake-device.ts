@@ -3,8 +3,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceLocale, DeviceServices } from '../../apps/mobile/src/services/device-services';
 import { FakeApiClient } from './fake-api-client';
 import { FakeDatabaseFiles } from './fake-database-files';
+import { FakeDeviceLock } from './fake-device-lock';
 import { FakeHaptics } from './fake-haptics';
 import { FakeHealthConnect } from './fake-health-connect';
+import { FakeHomeWidget } from './fake-home-widget';
 import { FakeLinks } from './fake-links';
 import { FakeNotifications } from './fake-notifications';
 import { FakePedometer } from './fake-pedometer';
@@ -39,6 +41,8 @@ export class FakeDevice implements DeviceServices {
   readonly notifications = new FakeNotifications();
   readonly pedometer = new FakePedometer();
   readonly healthConnect = new FakeHealthConnect();
+  readonly homeWidget = new FakeHomeWidget();
+  readonly deviceLock = new FakeDeviceLock();
 
   setOnline(isOnline: boolean): void {
     this.apiClient.forcedResponse = isOnline

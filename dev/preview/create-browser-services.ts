@@ -6,8 +6,10 @@ import { databaseFiles } from '../../apps/mobile/src/platform/database-files';
 import { createDeviceLocaleStore } from '../../apps/mobile/src/platform/device-locale';
 import { toasts } from '../../apps/mobile/src/platform/toasts';
 import type { DeviceServices, SecureStorage } from '../../apps/mobile/src/services/device-services';
+import { FakeDeviceLock } from '../fakes/fake-device-lock';
 import { FakeHaptics } from '../fakes/fake-haptics';
 import { FakeHealthConnect } from '../fakes/fake-health-connect';
+import { FakeHomeWidget } from '../fakes/fake-home-widget';
 import { FakeLinks } from '../fakes/fake-links';
 import { FakeNotifications } from '../fakes/fake-notifications';
 import { FakePedometer } from '../fakes/fake-pedometer';
@@ -18,6 +20,8 @@ export interface BrowserServices extends DeviceServices {
   notifications: FakeNotifications;
   pedometer: FakePedometer;
   healthConnect: FakeHealthConnect;
+  homeWidget: FakeHomeWidget;
+  deviceLock: FakeDeviceLock;
 }
 
 const secureStorage: SecureStorage = {
@@ -56,5 +60,7 @@ export function createBrowserServices(): BrowserServices {
     notifications: new FakeNotifications(),
     pedometer: new FakePedometer(),
     healthConnect: new FakeHealthConnect(),
+    homeWidget: new FakeHomeWidget(),
+    deviceLock: new FakeDeviceLock(),
   };
 }

@@ -3,6 +3,7 @@ import type { DeviceServices } from './services/device-services';
 import type { Services } from './services/services';
 import { createSnackbarService } from './services/snackbar-service';
 import { createSessionManager } from './session/create-session-manager';
+import { registerBackgroundTasks } from './tasks/register-background-tasks';
 
 export interface BuildSettings {
   signInButtonLabel?: string;
@@ -22,6 +23,7 @@ export function createServices(
     authService,
     sessionManager,
     snackbar,
+    backgroundTasks: registerBackgroundTasks(deviceServices, sessionManager),
     signInButtonLabel: buildSettings.signInButtonLabel ?? 'Continue with Google',
   };
 }

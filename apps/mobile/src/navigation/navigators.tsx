@@ -14,6 +14,7 @@ import { goalScreens } from '../features/goals';
 import { habitScreens } from '../features/habits';
 import { insightScreens } from '../features/insights';
 import { moodScreens } from '../features/mood';
+import { reminderScreens } from '../features/reminders';
 import { settingsScreens } from '../features/settings';
 import { stepScreens } from '../features/steps';
 import { waterScreens } from '../features/water';
@@ -84,6 +85,7 @@ export function MainNavigator(props: NavigatorProps): ReactNode {
       {habitScreens}
       {insightScreens}
       {moodScreens}
+      {reminderScreens}
       {settingsScreens}
       {stepScreens}
       {waterScreens}

@@ -5,6 +5,7 @@ import type { GoalRoutes } from '../features/goals/routes';
 import type { HabitRoutes } from '../features/habits/routes';
 import type { InsightRoutes } from '../features/insights/routes';
 import type { MoodRoutes } from '../features/mood/routes';
+import type { ReminderRoutes } from '../features/reminders/routes';
 import type { SettingsRoutes } from '../features/settings/routes';
 import type { SignInRoutes } from '../features/sign-in/routes';
 import type { StepRoutes } from '../features/steps/routes';
@@ -18,6 +19,7 @@ export type Routes = { Home: undefined } & AssignmentRoutes &
   HabitRoutes &
   InsightRoutes &
   MoodRoutes &
+  ReminderRoutes &
   SettingsRoutes &
   SignInRoutes &
   StepRoutes &

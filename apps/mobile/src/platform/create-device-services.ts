@@ -5,8 +5,10 @@ import { createForegroundStore } from './app-state';
 import { createConnectionStore } from './connectivity';
 import { databaseFiles } from './database-files';
 import { createDeviceLocaleStore } from './device-locale';
+import { createDeviceLock } from './device-lock';
 import { haptics } from './haptics';
 import { createHealthConnect } from './health-connect';
+import { createHomeWidget } from './home-widget';
 import { links } from './links';
 import { createNotifications } from './notifications';
 import { createPedometer } from './pedometer';
@@ -32,5 +34,7 @@ export function createDeviceServices(apiUrl: string | undefined): DeviceServices
     notifications: createNotifications(),
     pedometer: createPedometer(),
     healthConnect: createHealthConnect(),
+    homeWidget: createHomeWidget(),
+    deviceLock: createDeviceLock(),
   };
 }

@@ -4,7 +4,9 @@ import type { ApiClient } from '@all-one/sync/client';
 import type { SqlConnection } from '@all-one/sync/sqlite';
 import type { Unsubscribe } from '@all-one/sync/store';
 import type { StoreApi } from 'zustand/vanilla';
+import type { DeviceLock } from './device-lock';
 import type { HealthConnect } from './health-connect';
+import type { HomeWidget } from './home-widget';
 import type { Notifications } from './notifications';
 import type { Pedometer } from './pedometer';
 
@@ -66,4 +68,7 @@ export interface DeviceServices {
   pedometer: Pedometer;
   /** Null on iOS. */
   healthConnect: HealthConnect | null;
+  /** Null on iOS. */
+  homeWidget: HomeWidget | null;
+  deviceLock: DeviceLock;
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useIsFirstPullComplete } from '../../services';
 import { Screen, ScrollContent, Text } from '../../ui';
 import { AccountSection } from './account-section';
+import { AppSection } from './app-section';
 import { BodySection } from './body-section';
 import { DailyGoalsSection } from './daily-goals-section';
 import { PreferencesSection } from './preferences-section';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
           </Text>
         )}
         <DailyGoalsSection disabled={isProfileLocked} />
+        <AppSection disabled={isProfileLocked} />
         <BodySection disabled={isProfileLocked} />
         <PreferencesSection disabled={isProfileLocked} />
         <SyncSection />
