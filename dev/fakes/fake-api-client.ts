@@ -23,7 +23,7 @@ export function buildHttpError(
   return { kind: 'http_error', status, code, retryAfterSeconds };
 }
 
-/** The API in memory, for screen tests. It uses the server's batch logic, and every pull is a full one. */
+/** The API in memory, for screen tests. It uses the server's batch logic, and a pull has one page. */
 export class FakeApiClient implements ApiClient {
   /** While set, every request gets this response. */
   forcedResponse: ApiResponse | null = null;
@@ -31,6 +31,7 @@ export class FakeApiClient implements ApiClient {
 
   private readonly createId = createIdSequence();
   private readonly accountByEmail = new Map<string, BatchState>();
+  private readonly versionByPath = new Map<string, number>();
   private readonly emailByToken = new Map<string, string>();
 
   sendRequest(request: ApiRequest): Promise<ApiResponse> {
@@ -82,19 +83,24 @@ export class FakeApiClient implements ApiClient {
     return account;
   }
 
-  private applyMutations(email: string, mutations: Mutation[]): SyncResponse {
+  private applyMutations(
+    email: string,
+    mutations: Mutation[],
+    cursor: string | null = null,
+  ): SyncResponse {
     const batch = applyBatch(this.getAccount(email), mutations);
     this.accountByEmail.set(email, batch);
-    const records = Array.from(batch.dataByPath, ([path, data]) => ({ path, data }));
-    const absentRecords = mutations
-      .filter(({ path }) => !batch.dataByPath.has(path))
-      .map(({ path }) => ({ path, data: null }));
-    return {
-      results: batch.results,
-      records: [...records, ...absentRecords],
-      cursor: String(batch.version),
-      hasMore: false,
-    };
+    for (const [path, { version }] of batch.changedRecordByPath)
+      this.versionByPath.set(path, version);
+    const newerPaths = [...batch.dataByPath.keys()].filter(
+      (path) => (this.versionByPath.get(path) ?? 1) > Number(cursor),
+    );
+    const paths = new Set([...mutations.map(({ path }) => path), ...newerPaths]);
+    const records = Array.from(paths, (path) => ({
+      path,
+      data: batch.dataByPath.get(path) ?? null,
+    }));
+    return { results: batch.results, records, cursor: String(batch.version), hasMore: false };
   }
 
   private handleRequest({ method, path, token = '', body }: ApiRequest): ApiResponse {
@@ -108,8 +114,10 @@ export class FakeApiClient implements ApiClient {
 
     const email = this.emailByToken.get(token);
     if (!email) return buildHttpError(401, 'unauthorized');
-    if (method === 'POST')
-      return { kind: 'success', body: this.applyMutations(email, (body as SyncRequest).mutations) };
+    if (method === 'POST') {
+      const { mutations, cursor } = body as SyncRequest;
+      return { kind: 'success', body: this.applyMutations(email, mutations, cursor) };
+    }
     if (path === '/v1/auth/sessions/current') this.emailByToken.delete(token);
     else this.deleteAccount(email);
     return { kind: 'success', body: undefined };

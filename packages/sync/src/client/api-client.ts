@@ -45,6 +45,7 @@ export function createApiClient(baseUrl: string, fetch: FetchFunction): ApiClien
       const controller = new AbortController();
       const abortRequest = (): void => controller.abort();
       const timeoutId = setTimeout(abortRequest, timeoutMs);
+      if (signal?.aborted) abortRequest();
       signal?.addEventListener('abort', abortRequest);
       try {
         const response = await fetch(baseUrl.replace(/\/+$/, '') + path, {

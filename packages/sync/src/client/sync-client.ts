@@ -1,8 +1,13 @@
 import { SCHEMA_VERSION } from '@all-one/domain/collections';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { LocalDatabase } from '../sqlite';
+import type { LocalDatabase, PendingBatch } from '../sqlite';
 import type { ApiClient } from './api-client';
-import { sendSyncRequest, type RequestFailure, type SyncCredentials } from './send-sync-request';
+import {
+  sendSyncRequest,
+  type RequestFailure,
+  type SyncCredentials,
+  type SyncRequestResult,
+} from './send-sync-request';
 
 export type SyncFailure = RequestFailure | 'storage_error';
 
@@ -21,6 +26,11 @@ export interface SyncClientOptions {
   reportError: (error: unknown) => void;
 }
 
+interface SentBatch {
+  batch: PendingBatch;
+  resultPromise: Promise<SyncRequestResult>;
+}
+
 /** Pushes the pending mutations and pulls the server's changes, with one request in flight. */
 export class SyncClient {
   readonly status: StoreApi<SyncStatus> = createStore<SyncStatus>(() => ({
@@ -33,6 +43,7 @@ export class SyncClient {
   private credentials: SyncCredentials;
   private activeRun: Promise<void> = Promise.resolve();
   private isRequestNeeded = false;
+  private prefetchedPage: SentBatch | null = null;
 
   constructor(private readonly options: SyncClientOptions) {
     this.credentials = options.credentials;
@@ -65,7 +76,11 @@ export class SyncClient {
     try {
       while (this.isRequestNeeded && !this.stopController.signal.aborted) {
         this.isRequestNeeded = false;
-        const failure = await this.exchangeBatch();
+        const sentBatch =
+          this.prefetchedPage ??
+          this.sendBatch(await this.options.database.syncStorage.readPendingBatch());
+        this.prefetchedPage = null;
+        const failure = await this.receiveResponse(sentBatch);
         this.status.setState({ failure });
         if (failure === 'unauthorized') break;
       }
@@ -76,33 +91,52 @@ export class SyncClient {
     this.status.setState({ isSyncing: false });
   }
 
-  private async exchangeBatch(): Promise<RequestFailure | null> {
-    const { apiClient, database } = this.options;
-    const { signal } = this.stopController;
-    const batch = await database.syncStorage.readPendingBatch();
-    if (signal.aborted) return 'network_error';
-
+  private sendBatch(batch: PendingBatch): SentBatch {
     const request = {
       schemaVersion: SCHEMA_VERSION,
       cursor: batch.cursor,
       mutations: batch.mutations,
     };
-    const result = await sendSyncRequest(apiClient, this.credentials, request, signal);
+    return {
+      batch,
+      resultPromise: sendSyncRequest(
+        this.options.apiClient,
+        this.credentials,
+        request,
+        this.stopController.signal,
+      ),
+    };
+  }
+
+  private async receiveResponse({
+    batch,
+    resultPromise,
+  }: SentBatch): Promise<RequestFailure | null> {
+    const { syncStorage, queueState } = this.options.database;
+    const result = await resultPromise;
     if (result.status === 'failure') return result.failure;
     if (result.status === 'cursor_invalid') {
       // A null cursor is always valid; another recovery would grow the queue without end.
       if (batch.cursor === null) return 'request_refused';
-      await database.syncStorage.beginRecovery();
+      await syncStorage.beginRecovery();
       this.isRequestNeeded = true;
       return null;
     }
 
+    // With nothing left to push, the next page downloads while this one is stored.
     const { response } = result;
-    await database.syncStorage.applyResponse(batch, response);
+    const isQueueSent = queueState.getState().pendingMutationCount === batch.mutations.length;
+    const nextPage =
+      response.hasMore && isQueueSent
+        ? this.sendBatch({ cursor: response.cursor, mutations: [], lastSequenceNumber: 0 })
+        : null;
+    await syncStorage.applyResponse(batch, response);
+    this.prefetchedPage = nextPage;
+
     this.status.setState((status) => ({
       pulledRecordCount: status.pulledRecordCount + response.records.length,
     }));
-    if (response.hasMore || database.queueState.getState().pendingMutationCount > 0)
+    if (response.hasMore || queueState.getState().pendingMutationCount > 0)
       this.isRequestNeeded = true;
     return null;
   }

@@ -1,3 +1,4 @@
+import { groupBy } from '@all-one/domain/arrays';
 import type { JsonObject, Mutation, RecordKey } from '../protocol';
 import {
   getIndexValues,
@@ -31,16 +32,17 @@ function toColumnValues({ collection, id, data }: RecordRow): SqlValue[] {
   return [collection, id, date, sortTime, parentId, data && JSON.stringify(data)];
 }
 
-/** Each method is one statement however many rows it handles, because every call crosses to native code. */
+/** A statement handles many rows, because every call crosses to native code. */
 export class SqliteRecordStorage implements RecordStorage {
   constructor(private readonly connection: SqlConnection) {}
 
   async readRows(keys: readonly RecordKey[]): Promise<RecordRow[]> {
-    const rows = await this.connection.selectRows<SerializedRow>(
-      `SELECT records.collection, records.id, records.data FROM json_each(?) AS keys
-       CROSS JOIN records ON records.collection = keys.value ->> 0 AND records.id = keys.value ->> 1`,
-      [JSON.stringify(keys.map(({ collection, id }) => [collection, id]))],
-    );
+    const rows: SerializedRow[] = [];
+    for (const [collection, collectionKeys] of groupBy(keys, (key) => key.collection)) {
+      const ids = collectionKeys.map(({ id }) => id);
+      const sql = `SELECT collection, id, data FROM records WHERE collection = ? AND id IN ${formatPlaceholders([ids])}`;
+      rows.push(...(await this.connection.selectRows<SerializedRow>(sql, [collection, ...ids])));
+    }
     return rows.map(parseRow);
   }
 
@@ -50,12 +52,15 @@ export class SqliteRecordStorage implements RecordStorage {
     const direction = query.order === 'descending' ? 'DESC' : 'ASC';
     // SQLite folds the case of ASCII letters only, so text search and its limit run in JavaScript.
     const sqlLimit = query.search ? NO_LIMIT : (query.limit ?? NO_LIMIT);
-    const rows = await this.connection.selectRows<{ id: string; data: string }>(
-      `SELECT id, data ${source.sql} ORDER BY date ${direction}, sort_time ${direction}, id ${direction} LIMIT ?`,
+    // One JSON array instead of a row per record: drivers copy each value to JavaScript separately.
+    const { json } = await selectSingleRow<{ json: string | null }>(
+      this.connection,
+      `SELECT group_concat('{"id":' || json_quote(id) || ',' || substr(data, 2)) AS json FROM (
+         SELECT id, data ${source.sql} ORDER BY date ${direction}, sort_time ${direction}, id ${direction} LIMIT ?
+       )`,
       [...source.parameters, sqlLimit],
     );
-    return rows
-      .map(({ id, data }) => Object.assign(JSON.parse(data) as JsonObject, { id }))
+    return (JSON.parse(`[${json ?? ''}]`) as UntypedRecord[])
       .filter((record) => matchesSearch(record, query))
       .slice(0, query.limit);
   }

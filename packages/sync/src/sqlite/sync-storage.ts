@@ -4,7 +4,6 @@ import type { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand/vanilla';
 import {
   countUtf8Bytes,
-  formatRecordKey,
   formatRecordPath,
   MAX_BATCH_BYTES,
   MAX_BATCH_MUTATION_COUNT,
@@ -47,10 +46,13 @@ interface SyncStorageOptions {
   createId: () => string;
 }
 
+// The queue shrinks only from its start, so its sequence numbers give its length without a scan.
 export function readQueueState(connection: SqlConnection): Promise<QueueState> {
   return selectSingleRow<QueueState>(
     connection,
-    `SELECT (SELECT count(*) FROM pending_mutations) AS pendingMutationCount, last_synced_at AS lastSyncedAt,
+    `SELECT coalesce((SELECT max(sequence_number) FROM pending_mutations)
+                   - (SELECT min(sequence_number) FROM pending_mutations) + 1, 0) AS pendingMutationCount,
+            last_synced_at AS lastSyncedAt,
             rejection_count AS rejectionCount, last_rejection_code AS lastRejectionCode
      FROM sync_state`,
   );
@@ -102,7 +104,7 @@ export class SyncStorage {
           rejections.at(-1)?.code ?? null,
         ],
       );
-      return this.storeServerRecords(response.records);
+      return this.storeServerRecords(response.records, batch.mutations);
     });
   }
 
@@ -155,30 +157,39 @@ export class SyncStorage {
   }
 
   /** Skips a record that has a pending mutation; it arrives again with that mutation's result. */
-  private async storeServerRecords(records: readonly SyncRecord[]): Promise<RecordRow[]> {
-    const { connection, storage } = this.options;
-    const pendingRows = await connection.selectRows<{ path: string }>(
-      `SELECT pending_mutations.path FROM json_each(?) AS paths
-       CROSS JOIN pending_mutations ON pending_mutations.path = paths.value`,
-      [JSON.stringify(records.map(({ path }) => path))],
+  private async storeServerRecords(
+    records: readonly SyncRecord[],
+    sentMutations: readonly Mutation[],
+  ): Promise<RecordRow[]> {
+    const { uid, storage, queueState } = this.options;
+    const hasPendingMutations = queueState.getState().pendingMutationCount > sentMutations.length;
+    const pendingPaths = await this.selectPendingPaths(
+      hasPendingMutations ? records.map(({ path }) => path) : [],
     );
-    const pendingPaths = new Set(pendingRows.map(({ path }) => path));
-    const rows = records.flatMap(({ path, data }) => {
-      const key = pendingPaths.has(path) ? null : parseRecordPath(path);
-      return key ? [{ collection: key.collection, id: key.id, data }] : [];
-    });
 
     // The server returns this phone's own writes too. Subscribers are not called again for those.
-    const storedRows = await storage.readRows(rows);
-    const storedJsonByKey = new Map(
-      storedRows.map((row) => [formatRecordKey(row), JSON.stringify(row.data)]),
+    const sentRows = await storage.readRows(
+      sentMutations.flatMap(({ path }) => parseRecordPath(path) ?? []),
     );
-    const changedRows = rows.filter((row) => {
-      const storedJson = storedJsonByKey.get(formatRecordKey(row));
-      return storedJson === undefined || storedJson !== JSON.stringify(row.data);
+    const storedJsonByPath = new Map(
+      sentRows.map((row) => [formatRecordPath(uid, row), JSON.stringify(row.data)]),
+    );
+
+    const rows = records.flatMap(({ path, data }) => {
+      const isUnchanged =
+        storedJsonByPath.has(path) && storedJsonByPath.get(path) === JSON.stringify(data);
+      const key = isUnchanged || pendingPaths.has(path) ? null : parseRecordPath(path);
+      return key ? [{ collection: key.collection, id: key.id, data }] : [];
     });
-    for (const chunk of splitIntoChunks(changedRows, ROWS_PER_STATEMENT))
-      await storage.writeRows(chunk);
-    return changedRows;
+    for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) await storage.writeRows(chunk);
+    return rows;
+  }
+
+  private async selectPendingPaths(paths: readonly string[]): Promise<Set<string>> {
+    const rows = await this.options.connection.selectRows<{ path: string }>(
+      'SELECT path FROM pending_mutations WHERE path IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(paths)],
+    );
+    return new Set(rows.map(({ path }) => path));
   }
 }
