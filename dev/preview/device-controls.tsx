@@ -1,9 +1,10 @@
 import { toLocalDate } from '@all-one/domain/dates';
 import { useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { HEALTH_PRIVACY_URL } from '../../apps/mobile/src/features/steps/health-privacy-link';
 import type { BrowserServices } from './create-browser-services';
 import './device-controls.css';
+import { NotificationControls } from './notification-controls';
+import { WidgetControls } from './widget-controls';
 
 interface StateSelectProps<State> {
   label: string;
@@ -32,8 +33,8 @@ function StateSelect<State extends string>({
 }
 
 function ControlPanel({ services }: { services: BrowserServices }): ReactNode {
-  const { pedometer, healthConnect, notifications, links, isForeground } = services;
-  const deliveredNotifications = useStore(notifications.deliveredNotifications);
+  const { pedometer, healthConnect, notifications, homeWidget, deviceLock, links, isForeground } =
+    services;
 
   // On a phone, the user leaves the app to change a permission, and the app rereads it on return.
   function changeSystemSetting<Service extends object>(
@@ -85,11 +86,20 @@ function ControlPanel({ services }: { services: BrowserServices }): ReactNode {
           initialState={notifications.permission}
           onChange={(permission) => changeSystemSetting(notifications, { permission })}
         />
-        {deliveredNotifications.slice(-3).map(({ id, title, body, triggerTime }) => (
-          <output key={`${id} ${triggerTime.getTime()}`}>
-            {triggerTime.toLocaleTimeString()} <b>{title}</b> {body}
-          </output>
-        ))}
+        <NotificationControls notifications={notifications} />
+      </fieldset>
+      <fieldset>
+        <legend>Widget</legend>
+        <WidgetControls homeWidget={homeWidget} />
+      </fieldset>
+      <fieldset>
+        <legend>App lock</legend>
+        <StateSelect
+          label="Authentication result"
+          states={['success', 'failed', 'no_screen_lock']}
+          initialState={deviceLock.promptResult}
+          onChange={(promptResult) => changeSystemSetting(deviceLock, { promptResult })}
+        />
       </fieldset>
     </>
   );

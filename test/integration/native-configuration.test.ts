@@ -90,12 +90,19 @@ describe('Android', () => {
     expect(readProjectFile('android/gradle.properties')).toContain('android.minSdkVersion=26');
   });
 
-  it('links the step recording module', () => {
+  it('declares the widget with a 30-minute update period', () => {
+    expect(readProjectFile('android/app/src/main/AndroidManifest.xml')).toContain('.widget.Today');
+    expect(readProjectFile('android/app/src/main/res/xml/widgetprovider_today.xml')).toContain(
+      'android:updatePeriodMillis="1800000"',
+    );
+  });
+
+  it.each(['step-recording', 'secure-window'])('links the %s module', (moduleName) => {
     const packageNames = resolveAndroidModules('resolve').modules.map(
       (module) => module.packageName,
     );
 
-    expect(packageNames).toContain('step-recording');
+    expect(packageNames).toContain(moduleName);
   });
 
   it.each([

@@ -11,6 +11,7 @@ import { FONT_FILES, ThemeProvider } from './ui';
 
 export function App({ services }: { services: Services }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  useEffect(() => services.backgroundTasks.watchSession(), [services]);
   useEffect(() => void services.sessionManager.restoreSession(), [services]);
   if (!areFontsLoaded && !fontError) return null;
 

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { HealthPrivacyLinkHandler } from '../features/steps';
 import { SignInNavigator } from '../navigation/navigators';
@@ -11,12 +11,8 @@ import { SnackbarHost } from './snackbar-host';
 const SIGNED_OUT_SLOTS: ScreenSlots = { snackbar: <SnackbarHost /> };
 
 function SessionScreens(): ReactNode {
-  const { sessionManager, notifications, reportError } = useServices();
+  const { sessionManager } = useServices();
   const state = useStore(sessionManager.state);
-
-  useEffect(() => {
-    if (state.status === 'signed_out') notifications.cancelAllNotifications().catch(reportError);
-  }, [notifications, reportError, state.status]);
 
   switch (state.status) {
     case 'loading':

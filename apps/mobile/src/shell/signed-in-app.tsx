@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { AppLockGate } from '../features/app-lock';
 import { RecurringExpenseGenerator } from '../features/expenses';
+import { ReminderPermissionPrompt } from '../features/reminders';
 import { StepTrackingProvider } from '../features/steps';
 import { RestEndNotifier } from '../features/workouts';
 import { MainNavigator } from '../navigation/navigators';
@@ -37,6 +39,7 @@ function SignedInScreens(): ReactNode {
           <RejectionNotifier />
           <RecurringExpenseGenerator />
           <RestEndNotifier />
+          <ReminderPermissionPrompt />
         </ConfirmProvider>
       </ScreenSlotsContext>
     </FormatterProvider>
@@ -49,7 +52,9 @@ export function SignedInApp({ session }: { session: Session }): ReactNode {
       <ProfileProvider>
         <TodayProvider>
           <StepTrackingProvider>
-            <SignedInScreens />
+            <AppLockGate>
+              <SignedInScreens />
+            </AppLockGate>
           </StepTrackingProvider>
         </TodayProvider>
       </ProfileProvider>

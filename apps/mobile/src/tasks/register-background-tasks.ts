@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { BackgroundTasks } from '../services/background-tasks';
 import type { DeviceServices } from '../services/device-services';
-import type { HomeWidget, WidgetEvent } from '../services/home-widget';
+import type { WidgetEvent } from '../services/home-widget';
 import type { NotificationResponse } from '../services/notifications';
 import type { SessionManager } from '../services/session-manager';
 import { getDefaultDrink } from './default-drink';
@@ -17,7 +17,7 @@ import { watchSession } from './watch-session';
 
 /** Must run while the bundle loads: a notification action or a widget tap starts the app with no React tree. */
 export function registerBackgroundTasks(
-  services: DeviceServices & { homeWidget: HomeWidget | null },
+  services: DeviceServices,
   sessionManager: SessionManager,
 ): BackgroundTasks {
   const { notifications, homeWidget, toasts, createId, reportError } = services;

@@ -5,6 +5,7 @@ import { useCommitWrites, useToday } from '../../services';
 import { ActionSheet, Button, IconButton, Row, Screen, ScrollContent } from '../../ui';
 import { HabitCalendarCard } from './habit-calendar-card';
 import { HabitDaySheet, type HabitDaySelection } from './habit-day-sheet';
+import { HabitReminderLink } from './habit-reminder-link';
 import {
   HabitStreakCard,
   LongestStreaksCard,
@@ -87,6 +88,7 @@ export function HabitDetailScreen({ route, navigation }: RouteProps<'HabitDetail
       <ScrollContent>
         <HabitStreakCard habit={habit} statistics={statistics} />
         <HabitCalendarCard history={history} onEditDay={setSelection} />
+        {!habit.isArchived && <HabitReminderLink habitId={habit.id} />}
         {statistics && statistics.streaks.ranked.length > 0 && (
           <>
             <LongestStreaksCard streaks={statistics.streaks} />

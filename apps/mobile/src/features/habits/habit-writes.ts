@@ -91,6 +91,7 @@ export async function buildHabitDeleteWrites(
   const changes = await dataStore.queryRecords('habitChanges', { parentIds: [habitId] });
   return [
     buildRemoveWrite('habits', habitId),
+    buildRemoveWrite('habitReminders', habitId),
     ...checks.map(({ id }) => buildRemoveWrite('habitChecks', id)),
     ...changes.map(({ id }) => buildRemoveWrite('habitChanges', id)),
   ];

@@ -1,17 +1,23 @@
-import { BUNDLES, type BundleName } from '@all-one/domain/trackers';
+import { BUNDLES, type BundleName, type TrackerName } from '@all-one/domain/trackers';
 import { useState, type ReactNode } from 'react';
 import type { RouteProps } from '../../navigation/stack';
-import { useToday } from '../../services';
+import { useIsFirstPullComplete, useProfile, useToday } from '../../services';
 import {
+  Button,
+  EmptyState,
   FilterChips,
   IconButton,
   Row,
   Screen,
   ScrollContent,
+  SectionHeader,
   useFormatter,
   type Option,
 } from '../../ui';
 import { TRACKER_TILES } from './tracker-tiles';
+import { TrackersSheet } from './trackers-sheet';
+import { UpNextCard } from './up-next-card';
+import { useTappedNotification } from './use-tapped-notification';
 
 const BUNDLE_OPTIONS: Option<BundleName>[] = [
   { value: 'all', label: 'All' },
@@ -24,7 +30,19 @@ const BUNDLE_OPTIONS: Option<BundleName>[] = [
 export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
   const { formatDate } = useFormatter();
   const today = useToday();
-  const [bundle, setBundle] = useState<BundleName>('all');
+  const { hiddenTrackers } = useProfile();
+  const isFirstPullComplete = useIsFirstPullComplete();
+  const [selectedBundle, setSelectedBundle] = useState<BundleName>('all');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  useTappedNotification();
+
+  function listShownTrackers(bundleName: BundleName): TrackerName[] {
+    return BUNDLES[bundleName].filter((tracker) => !hiddenTrackers?.includes(tracker));
+  }
+
+  const bundleOptions = BUNDLE_OPTIONS.filter(({ value }) => listShownTrackers(value).length > 0);
+  const bundle = listShownTrackers(selectedBundle).length > 0 ? selectedBundle : 'all';
+  const trackers = listShownTrackers(bundle);
 
   return (
     <Screen
@@ -46,14 +64,31 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
       }
     >
       <ScrollContent>
-        <FilterChips options={BUNDLE_OPTIONS} value={bundle} onChange={setBundle} />
+        <FilterChips options={bundleOptions} value={bundle} onChange={setSelectedBundle} />
+        <UpNextCard trackers={trackers} />
+        <SectionHeader title="Your trackers" />
+        {trackers.length === 0 && (
+          <EmptyState
+            icon="view-grid-outline"
+            title="Every tracker is hidden"
+            message="Choose the ones you want to see here."
+          />
+        )}
         <Row wraps gap="sm" align="stretch">
-          {BUNDLES[bundle].map((tracker) => {
+          {trackers.map((tracker) => {
             const TrackerTile = TRACKER_TILES[tracker];
             return <TrackerTile key={tracker} />;
           })}
         </Row>
+        <Button
+          variant="text"
+          icon="tune-variant"
+          label="Choose trackers"
+          disabled={!isFirstPullComplete}
+          onPress={() => setIsSheetOpen(true)}
+        />
       </ScrollContent>
+      {isSheetOpen && <TrackersSheet onClose={() => setIsSheetOpen(false)} />}
     </Screen>
   );
 }

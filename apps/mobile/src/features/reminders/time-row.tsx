@@ -29,7 +29,7 @@ export function TimeRow({
       control={control}
       renderPicker={(closePicker) => (
         <TimePicker
-          label={title}
+          label="Reminder time"
           value={time ?? INITIAL_PICKER_TIME}
           onChange={onChange}
           onClose={closePicker}
