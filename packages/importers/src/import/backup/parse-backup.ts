@@ -1,0 +1,80 @@
+import {
+  getCollectionDefinition,
+  isCollectionName,
+  SCHEMA_VERSION,
+  type CollectionName,
+} from '@all-one/domain/collections';
+import { recordIdSchema, timestampSchema } from '@all-one/domain/validation';
+import { number, object, string, ValidationError } from 'yup';
+import { BACKUP_FORMAT, BACKUP_VERSION } from '../../export/backup';
+import { ImportError } from '../import-error';
+import type { ImportRecord } from '../import-types';
+import type { PreviewBuilder } from '../preview-builder';
+
+const MAX_EXCERPT_LENGTH = 200;
+const VALIDATE_OPTIONS = { strict: true, disableStackTrace: true };
+
+const headerSchema = object({
+  format: string().oneOf([BACKUP_FORMAT]).required(),
+  version: number().required(),
+  schemaVersion: number().required(),
+});
+const bodySchema = object({ collections: object().required() });
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new ImportError('This backup is damaged or cut short. Export it again.', {
+      cause: error,
+    });
+  }
+}
+
+function parseCollection(
+  collection: CollectionName,
+  values: readonly unknown[],
+  builder: PreviewBuilder,
+): void {
+  const schema = getCollectionDefinition(collection)
+    .schema.shape({
+      id: recordIdSchema.required(),
+      createdAt: timestampSchema,
+      updatedAt: timestampSchema,
+    })
+    .noUnknown();
+  values.forEach((value, index) => {
+    try {
+      const { id, ...data } = schema.validateSync(value, VALIDATE_OPTIONS) as { id: string };
+      // TypeScript cannot relate a schema that is chosen at run time to its collection's type.
+      builder.records.push({ collection, id, data } as ImportRecord);
+    } catch (error) {
+      if (!ValidationError.isError(error)) throw error;
+      builder.skippedRows.push({
+        location: `${collection}, entry ${index + 1}`,
+        text: JSON.stringify(value).slice(0, MAX_EXCERPT_LENGTH),
+        reason: error.path ? `Its “${error.path}” is missing or damaged` : 'It is damaged',
+      });
+    }
+  });
+}
+
+export function parseBackup(text: string, builder: PreviewBuilder): void {
+  const backup = parseJson(text);
+  if (!headerSchema.isValidSync(backup, VALIDATE_OPTIONS))
+    throw new ImportError('This JSON file isn’t a backup from this app.');
+  if (backup.version > BACKUP_VERSION || backup.schemaVersion > SCHEMA_VERSION)
+    throw new ImportError(
+      'This backup is from a newer version of the app. Update the app and try again.',
+    );
+  if (!bodySchema.isValidSync(backup, VALIDATE_OPTIONS))
+    throw new ImportError('This backup is damaged: its entries are missing.');
+
+  for (const [collection, values] of Object.entries(backup.collections)) {
+    if (!isCollectionName(collection) || !Array.isArray(values))
+      throw new ImportError(
+        `This version of the app can’t read “${collection}” in this backup. Update the app and try again.`,
+      );
+    parseCollection(collection, values, builder);
+  }
+}

@@ -1,0 +1,65 @@
+import { normalizeName } from '../values/text';
+import type { Direction } from './amount-text';
+
+// Every pattern here matches the output of normalizeName.
+
+const DEBIT_NAME =
+  /\b(debit[os]?|debet|withdrawals?|(paid|money) out|outflow|expenses?|spent|soll|belastung|cargos?|uscite|addebiti)\b|^(out|dr|af)$/;
+const CREDIT_NAME =
+  /\b(credit[os]?|deposits?|(paid|money) in|inflow|income|received|haben|gutschrift|abonos?|entrate|accrediti)\b|^(in|cr|bij)$/;
+const AMOUNT_NAMES = [
+  /^amount$/,
+  /amount|\bamt\b|betrag|umsatz|montant|\bimport[eo]\b|bedrag|belopp|kwota|сумма/,
+  /\b(value|valor|cost|price|total|sum)\b/,
+];
+const DATE_NAMES = [
+  /^date$|(trans|transaction|txn|started) date|buchungstag/,
+  /\b(date|data|fecha|dato|day)\b|datum|дата/,
+  /date|time|posted/,
+];
+const NON_AMOUNT_NAME =
+  /balance|\bbal\b|saldo|solde|kontostand|остаток|nummer|\b(account|number|no|id|ref|reference|check|cheque|card|iban|rate|code|date|type|currency|original|foreign)\b/;
+
+/** For each role, patterns in order of preference. */
+const NAME_PATTERNS = {
+  date: DATE_NAMES,
+  amount: AMOUNT_NAMES,
+  debit: [DEBIT_NAME],
+  credit: [CREDIT_NAME],
+  payee: [
+    /payee|merchant|counter ?party|empfanger|beguenstigter|beneficiar|^(name|naam)\b/,
+    /descri|details|narrati|particulars|libelle|omschrijving|concepto|verwendungszweck|описание/,
+    /\b(title|item|memo|notes?|remarks?|comment|reference)\b|text/,
+  ],
+  note: [/\b(memo|notes?|remarks?|comment)\b|verwendungszweck/],
+  category: [/^[ck]ategor/, /[ck]ategor/],
+  currency: [/^(currency|ccy|wahrung|waehrung|devise|moneda|divisa|валюта)( code)?$/],
+  direction: [
+    /^(direction|dr cr|cr dr|d c|af bij|debit credit|credit debit|soll haben|income expense)\b/,
+  ],
+};
+
+/** The indexes of the columns whose name suits `role`, best first. */
+export function findColumnsByName(
+  names: readonly string[],
+  role: keyof typeof NAME_PATTERNS,
+): number[] {
+  return NAME_PATTERNS[role].flatMap((pattern) =>
+    names.flatMap((name, index) => (pattern.test(name) ? [index] : [])),
+  );
+}
+
+/** True for a balance, an account number and the like. */
+export function isNonAmountName(name: string): boolean {
+  return NON_AMOUNT_NAME.test(name);
+}
+
+/** Reads a cell of a direction column, such as "Debit" or "Income". */
+export function parseDirection(text: string): Direction | undefined {
+  const name = normalizeName(text);
+  if (/^(d|dr|db|dbit|debit|debet|expenses?|exp|withdrawal|out|outgoing|af|s|soll)$/.test(name))
+    return 'outgoing';
+  if (/^(c|cr|crdt|credit|income|deposit|refund|in|incoming|bij|h|haben)$/.test(name))
+    return 'incoming';
+  return undefined;
+}

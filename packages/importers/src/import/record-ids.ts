@@ -1,0 +1,23 @@
+import { md5 } from '@noble/hashes/legacy.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+
+/**
+ * The same `keyParts` give the same id on every phone, which is what makes an import repeatable.
+ * Changing this function, or a caller's `keyParts`, duplicates the records of earlier imports.
+ */
+export function buildImportId(...keyParts: (string | number)[]): string {
+  const key = keyParts.join('|').toLowerCase().replace(/\s+/g, ' ');
+  // MD5 for its speed without a JIT: the id has no security role.
+  return bytesToHex(md5(utf8ToBytes(key)));
+}
+
+/** Like `buildImportId`, but each repetition of a key gets its own id, so identical rows stay separate. */
+export function createIdGenerator(): typeof buildImportId {
+  const countByBaseId = new Map<string, number>();
+  return (...keyParts) => {
+    const baseId = buildImportId(...keyParts);
+    const count = (countByBaseId.get(baseId) ?? 0) + 1;
+    countByBaseId.set(baseId, count);
+    return `${baseId}-${count}`;
+  };
+}
