@@ -1,4 +1,6 @@
 import type { CollectionName, RecordData, StoredRecord } from '@all-one/domain/collections';
+import type { RecordKey } from '../protocol';
+import type { ImportConflict, ImportSummary } from './import-journal';
 import type { CountQuery, Query } from './query';
 import type { FieldOfType, RecordPatch, Write } from './writes';
 
@@ -12,6 +14,10 @@ export interface Observer<Value> {
 export interface BatchOptions {
   /** Receives a fraction from 0 to 1 as a large batch is validated and written. */
   onProgress?: (fraction: number) => void;
+}
+
+export interface ImportOptions extends BatchOptions {
+  fileName: string;
 }
 
 export interface BatchResult {
@@ -68,4 +74,12 @@ export interface DataStore {
   remove(collection: CollectionName, id: string): Promise<BatchResult>;
   /** Commits all of `writes` in one transaction, or rejects and commits none. */
   writeBatch(writes: readonly Write[], options?: BatchOptions): Promise<BatchResult>;
+
+  /** Those of `keys` on which a `create` in `writeImport` has no effect, by `formatRecordKey`. */
+  findImportConflicts(keys: readonly RecordKey[]): Promise<Map<string, ImportConflict>>;
+  /** A `writeBatch` whose undo is stored in the same transaction. Its `create` also replaces a tombstone that `undoLastImport` left. */
+  writeImport(writes: readonly Write[], options: ImportOptions): Promise<void>;
+  /** Null when there is nothing to undo. */
+  getLastImport(): Promise<ImportSummary | null>;
+  undoLastImport(options?: BatchOptions): Promise<void>;
 }

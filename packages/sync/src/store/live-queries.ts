@@ -6,6 +6,9 @@ import {
 } from './query';
 import type { RecordRow, RecordStorage } from './record-storage';
 
+/** Each insertion moves the records after it, so merging an import would take quadratic time. */
+const MAX_MERGED_RECORD_COUNT = 2000;
+
 /** The latest row of each changed record in one collection, by id. */
 export type ChangedRows = ReadonlyMap<string, RecordRow>;
 
@@ -53,7 +56,8 @@ export function createRecordsQuery(
       if (!hasChangedRecord && matchingRecords.length === 0) return records;
 
       // A record that leaves a full page is replaced by one that only the storage holds.
-      if (hasChangedRecord && records.length === query.limit) {
+      const needsReplacement = hasChangedRecord && records.length === query.limit;
+      if (needsReplacement || matchingRecords.length > MAX_MERGED_RECORD_COUNT) {
         const unchangedById = new Map(nextRecords.map((record) => [record.id, record]));
         const storedRecords = await storage.queryRecords(collection, query);
         return storedRecords.map((record) => unchangedById.get(record.id) ?? record);

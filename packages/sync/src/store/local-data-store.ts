@@ -2,7 +2,16 @@ import { splitIntoChunks } from '@all-one/domain/arrays';
 import type { CollectionName, RecordData, StoredRecord } from '@all-one/domain/collections';
 import type { Clock } from '@all-one/domain/dates';
 import type { Mutex } from 'async-mutex';
-import type { BatchOptions, BatchResult, DataStore, Observer, Unsubscribe } from './data-store';
+import type { RecordKey } from '../protocol';
+import type {
+  BatchOptions,
+  BatchResult,
+  DataStore,
+  ImportOptions,
+  Observer,
+  Unsubscribe,
+} from './data-store';
+import { ImportJournal, type ImportConflict, type ImportSummary } from './import-journal';
 import { createCountQuery, createRecordsQuery } from './live-queries';
 import { planWrites, type WritePlan } from './plan-writes';
 import type { CountQuery, Query } from './query';
@@ -37,8 +46,16 @@ function toStoredRecords<Name extends CollectionName>(records: object[]): Stored
   return records as StoredRecord<Name>[];
 }
 
+function collectUndoWrites(plans: readonly WritePlan[]): Write[] {
+  return plans.flatMap((plan) => plan.inverseWrites).reverse();
+}
+
 export class LocalDataStore implements DataStore {
-  constructor(private readonly options: LocalDataStoreOptions) {}
+  private readonly importJournal: ImportJournal;
+
+  constructor(private readonly options: LocalDataStoreOptions) {
+    this.importJournal = new ImportJournal(options.storage);
+  }
 
   subscribe<Name extends CollectionName>(
     collection: Name,
@@ -125,13 +142,46 @@ export class LocalDataStore implements DataStore {
   }
 
   writeBatch(writes: readonly Write[], batchOptions: BatchOptions = {}): Promise<BatchResult> {
+    return this.commitTransaction(() => this.writeChunks(writes, batchOptions));
+  }
+
+  findImportConflicts(keys: readonly RecordKey[]): Promise<Map<string, ImportConflict>> {
+    return this.options.mutex.runExclusive(() => this.importJournal.findConflicts(keys));
+  }
+
+  async writeImport(writes: readonly Write[], importOptions: ImportOptions): Promise<void> {
+    const summary = {
+      fileName: importOptions.fileName,
+      importedAt: this.options.clock.now().toISOString(),
+    };
+    await this.commitTransaction(async () => {
+      const plans = await this.writeChunks(
+        await this.importJournal.beginImport(writes),
+        importOptions,
+      );
+      await this.importJournal.finishImport(summary, collectUndoWrites(plans));
+      return plans;
+    });
+  }
+
+  getLastImport(): Promise<ImportSummary | null> {
+    return this.options.mutex.runExclusive(() => this.importJournal.readSummary());
+  }
+
+  async undoLastImport(batchOptions: BatchOptions = {}): Promise<void> {
+    await this.commitTransaction(async () =>
+      this.writeChunks(await this.importJournal.beginUndo(), batchOptions),
+    );
+  }
+
+  private commitTransaction(writePlans: () => Promise<WritePlan[]>): Promise<BatchResult> {
     const { storage, mutex, subscriptions, onMutationsQueued } = this.options;
     return mutex.runExclusive(async () => {
-      const plans = await storage.runTransaction(() => this.writeChunks(writes, batchOptions));
+      const plans = await storage.runTransaction(writePlans);
       const rows = plans.flatMap((plan) => plan.rows);
       await subscriptions.publishRows(rows);
       if (rows.length > 0) onMutationsQueued?.(rows.length);
-      return { undoWrites: plans.flatMap((plan) => plan.inverseWrites).reverse() };
+      return { undoWrites: collectUndoWrites(plans) };
     });
   }
 
