@@ -1,0 +1,2 @@
+export { DataTransferSection } from './data-transfer-section';
+export { dataTransferScreens } from './screens';

@@ -1,0 +1,3 @@
+export type DataTransferRoutes = {
+  Import: undefined;
+};

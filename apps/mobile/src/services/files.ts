@@ -1,0 +1,19 @@
+export interface PickedFile {
+  name: string;
+  /** Known before the content is read, so that an oversized file is never loaded. */
+  byteCount: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array;
+}
+
+export interface Files {
+  /** Resolves to null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Opens the share sheet. */
+  shareFile(file: SharedFile): Promise<void>;
+}
