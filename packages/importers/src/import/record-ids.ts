@@ -11,13 +11,17 @@ export function buildImportId(...keyParts: (string | number)[]): string {
   return bytesToHex(md5(utf8ToBytes(key)));
 }
 
-/** Like `buildImportId`, but each repetition of a key gets its own id, so identical rows stay separate. */
-export function createIdGenerator(): typeof buildImportId {
+/**
+ * Like `buildImportId`, but each repetition of a key gets its own id, so identical rows stay separate.
+ * An entry's date as `prefix` keeps consecutive rows on one index page: with random ids, a large
+ * import outgrows SQLite's page cache and slows down.
+ */
+export function createIdGenerator(): (prefix: string, ...keyParts: (string | number)[]) => string {
   const countByBaseId = new Map<string, number>();
-  return (...keyParts) => {
-    const baseId = buildImportId(...keyParts);
+  return (prefix, ...keyParts) => {
+    const baseId = `${prefix}_${buildImportId(...keyParts)}`;
     const count = (countByBaseId.get(baseId) ?? 0) + 1;
     countByBaseId.set(baseId, count);
-    return `${baseId}-${count}`;
+    return `${baseId}_${count}`;
   };
 }

@@ -1,3 +1,4 @@
+import type { CollectionName } from '@all-one/domain/collections';
 import { DEFAULT_PROFILE, PROFILE_ID } from '@all-one/domain/profile';
 import type { ImportRecord } from '@all-one/importers/import';
 import { formatRecordKey, type JsonObject } from '@all-one/sync/protocol';
@@ -8,6 +9,14 @@ import {
   type ImportConflict,
   type Write,
 } from '@all-one/sync/store';
+
+/** Deleting one of these records deletes its children. */
+const CASCADING_COLLECTIONS = new Set<CollectionName>([
+  'goals',
+  'habits',
+  'subjects',
+  'workoutSessions',
+]);
 
 /** The records of a file, compared with those of the account. */
 export interface ImportPlan {
@@ -39,9 +48,13 @@ export async function planImport(
   const backupProfile = fileRecords.find(({ collection }) => collection === 'profile')?.data;
   const records = fileRecords.filter(({ collection }) => collection !== 'profile');
   const conflicts = await dataStore.findImportConflicts(records);
-  const deletedIds = new Set<string | null>(
+  const deletedParentIds = new Set<string | null>(
     records
-      .filter((record) => conflicts.get(formatRecordKey(record)) === 'deleted')
+      .filter(
+        (record) =>
+          CASCADING_COLLECTIONS.has(record.collection) &&
+          conflicts.get(formatRecordKey(record)) === 'deleted',
+      )
       .map(({ id }) => id),
   );
   const profilePatch = buildProfilePatch(
@@ -58,10 +71,9 @@ export async function planImport(
 
   for (const record of records) {
     const conflict = conflicts.get(formatRecordKey(record));
-    // An expense stays when the recurring expense that generated it is deleted.
-    const hasDeletedParent =
-      record.collection !== 'expenses' &&
-      deletedIds.has(getIndexValues(record.collection, record.data).parentId);
+    const hasDeletedParent = deletedParentIds.has(
+      getIndexValues(record.collection, record.data).parentId,
+    );
     if (conflict === 'existing') plan.existingRecords.push(record);
     else if (conflict === 'deleted' || hasDeletedParent) plan.deletedRecords.push(record);
     else plan.newRecords.push(record);
@@ -75,7 +87,9 @@ export function buildImportWrites(
   selectedRecords: readonly ImportRecord[],
 ): Write[] {
   const writes: Write[] = [];
-  for (const record of selectedRecords) {
+  // In id order, so that SQLite fills its indexes sequentially also for the random ids of a backup.
+  const sortedRecords = [...selectedRecords].sort((a, b) => (a.id < b.id ? -1 : 1));
+  for (const record of sortedRecords) {
     writes.push({
       ...record,
       operation: conflicts.get(formatRecordKey(record)) === 'deleted' ? 'set' : 'create',

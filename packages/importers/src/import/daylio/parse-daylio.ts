@@ -96,7 +96,7 @@ export function parseDaylio(table: Table, builder: PreviewBuilder): void {
       .join('\n');
     builder.records.push({
       collection: 'moodEntries',
-      id: generateId('daylio', date, time),
+      id: generateId(date, time),
       data: {
         loggedAt: toInstant(date, time).toISOString(),
         date,

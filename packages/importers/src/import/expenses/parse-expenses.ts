@@ -136,7 +136,7 @@ export function parseExpenses(fileRows: readonly Row[], builder: PreviewBuilder)
       // Independent of the currency and payee answers, which the user may give differently next time.
       id: isRecordId(getExportedId(row))
         ? getExportedId(row)
-        : generateId('expense', date, amountMajor, getCell(row, suggestedMapping.payee)),
+        : generateId(date, amountMajor, getCell(row, suggestedMapping.payee)),
       data: {
         date,
         amountMinor,

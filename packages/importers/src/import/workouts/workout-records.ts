@@ -98,7 +98,7 @@ export function addWorkoutRecords(allRows: readonly WorkoutRow[], builder: Previ
     if (!firstRow) continue;
     const { date, time = '' } = firstRow.start;
     // Without the app or the name, so that a workout that was renamed, or moved from Strong to Hevy, counts once.
-    const sessionId = generateId('workout', date, time);
+    const sessionId = generateId(date, time);
     builder.records.push({
       collection: 'workoutSessions',
       id: sessionId,
@@ -125,7 +125,7 @@ export function addWorkoutRecords(allRows: readonly WorkoutRow[], builder: Previ
     exercises.forEach((exercise, sortIndex) =>
       builder.records.push({
         collection: 'exercises',
-        id: generateId(sessionId, exercise.name),
+        id: generateId(date, sessionId, exercise.name),
         data: { ...exercise, sessionId, date, sortIndex },
       }),
     );
