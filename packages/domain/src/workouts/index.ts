@@ -1,4 +1,5 @@
 export * from './built-in-exercises';
+export * from './exercise-history';
 export * from './exercise-suggestions';
 export * from './format-duration';
 export * from './muscle-group-lookup';

@@ -1,5 +1,6 @@
 import {
   getLatestSets,
+  listExerciseHistory,
   planRepeatedExercises,
   planRoutineExercise,
   type ExerciseSet,
@@ -27,14 +28,16 @@ export async function queryLatestSets(
   name: string,
   endDate: LocalDate,
 ): Promise<ExerciseSet[]> {
-  return getLatestSets(
-    await dataStore.queryRecords('exercises', {
-      where: { name },
-      dateRange: { endDate },
-      order: 'descending',
-      limit: PREFILL_SEARCH_COUNT,
-    }),
-  );
+  const exercises = await dataStore.queryRecords('exercises', {
+    where: { name },
+    dateRange: { endDate },
+    order: 'descending',
+    limit: PREFILL_SEARCH_COUNT,
+  });
+  const sessions = await dataStore.queryRecords('workoutSessions', {
+    ids: exercises.map(({ sessionId }) => sessionId),
+  });
+  return getLatestSets(listExerciseHistory(exercises, sessions));
 }
 
 interface WorkoutStarter {

@@ -1,10 +1,11 @@
 import type { StoredRecord } from '@all-one/domain/collections';
-import { getWeekRange, type DateRange } from '@all-one/domain/dates';
+import { addDays, getWeekRange, type DateRange } from '@all-one/domain/dates';
 import {
   isWorkoutDone,
   isWorkoutInProgress,
   joinWorkouts,
   listDailySetCounts,
+  listExerciseHistory,
   type Workout,
 } from '@all-one/domain/workouts';
 import { useMemo } from 'react';
@@ -12,8 +13,8 @@ import { useNow, useRecords } from '../../services';
 import { useFormatter } from '../../ui';
 import { getWorkoutTitle } from './labels';
 
-const RECENT_SESSION_COUNT = 5;
-const RECENT_EXERCISE_COUNT = 50;
+const EARLIER_SESSION_COUNT = 5;
+const EARLIER_EXERCISE_COUNT = 50;
 
 /** Newest first. */
 export function useWorkouts(dateRange: DateRange): Workout[] | undefined {
@@ -37,18 +38,23 @@ export function useWeekOverview(): WeekOverview | undefined {
   const now = useNow();
   const weekRange = getWeekRange(today, weekStart);
   const workouts = useWorkouts(weekRange);
-  const recentSessions = useRecords('workoutSessions', {
+  // These exclude this week, because a full page is reread from storage whenever one of its records changes.
+  const dateRange = { endDate: addDays(weekRange.startDate, -1) };
+  const earlierSessions = useRecords('workoutSessions', {
+    dateRange,
     order: 'descending',
-    limit: RECENT_SESSION_COUNT,
+    limit: EARLIER_SESSION_COUNT,
   });
-  const recentExercises = useRecords('exercises', {
+  const earlierExercises = useRecords('exercises', {
+    dateRange,
     order: 'descending',
-    limit: RECENT_EXERCISE_COUNT,
+    limit: EARLIER_EXERCISE_COUNT,
   });
-  if (!workouts || !recentSessions || !recentExercises) return undefined;
+  if (!workouts || !earlierSessions || !earlierExercises) return undefined;
 
-  const activeWorkout = workouts.find((workout) => isWorkoutInProgress(workout, now));
-  const lastWorkout = joinWorkouts(recentSessions, recentExercises).find(isWorkoutDone);
+  const recentWorkouts = [...workouts, ...joinWorkouts(earlierSessions, earlierExercises)];
+  const activeWorkout = recentWorkouts.find((workout) => isWorkoutInProgress(workout, now));
+  const lastWorkout = recentWorkouts.find(isWorkoutDone);
   const lastWorkoutText = lastWorkout
     ? `Last: ${getWorkoutTitle(lastWorkout)} · ${formatRelativeDate(lastWorkout.date)}`
     : 'No workouts yet';
@@ -69,8 +75,8 @@ export function useExerciseHistory(
   const sessions = useRecords('workoutSessions', {
     ids: exercises?.map(({ sessionId }) => sessionId) ?? [],
   });
-  return useMemo(() => {
-    const sessionIds = new Set(sessions?.map(({ id }) => id));
-    return sessions && exercises?.filter(({ sessionId }) => sessionIds.has(sessionId));
-  }, [exercises, sessions]);
+  return useMemo(
+    () => exercises && sessions && listExerciseHistory(exercises, sessions),
+    [exercises, sessions],
+  );
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getButton } from '../../../test/interactions';
 import { renderApp, runAndFlush } from '../../../test/render-app';
-import { buildWorkout } from '../../../test/workout-fixtures';
+import { buildWorkout, startWorkout } from '../../../test/workout-fixtures';
 
 const SET = { weightKg: 50, repCount: 10 };
 
@@ -31,6 +31,19 @@ it("shows the week's count and the last workout on the Home tile", async () => {
   await user.press(getButton('Back'));
 
   expect(getButton('Workouts: 1 this week, Last: Legs · Yesterday')).toBeOnTheScreen();
+});
+
+it("continues Sunday night's workout after the week has changed", async () => {
+  const { user, resumeAppAt } = await renderApp({
+    initialRoute: 'Workouts',
+    now: '2027-01-17T23:30:00',
+  });
+  await startWorkout(user, 'Squat');
+  await user.press(getButton('Back'));
+
+  await resumeAppAt('2027-01-18T00:10:00');
+
+  expect(getButton('Continue workout')).toBeOnTheScreen();
 });
 
 it('filters the list and the totals by muscle group', async () => {

@@ -15,6 +15,7 @@ import {
 } from '../../ui';
 import { MUSCLE_GROUP_LABELS, MUSCLE_GROUP_OPTIONS } from './labels';
 import { RoutineList } from './routines/routine-list';
+import { UpdateWhileFocused } from './update-while-focused';
 import { usePeriodWorkouts } from './use-period-workouts';
 import { useStartWorkout } from './use-start-workout';
 import { useWeekOverview } from './use-workouts';
@@ -57,34 +58,41 @@ export function WorkoutsScreen({ navigation }: RouteProps<'Workouts'>): ReactNod
         onPress: () => startEmptyWorkout(period.unit === 'day' ? period.startDate : undefined),
       }}
     >
-      <SectionedList
-        header={
-          overview && (
-            <>
-              <WeekOverviewCard overview={overview} />
-              <RoutineList />
-              <PeriodSelector control={periodControl} />
-              <FilterChips options={FILTER_OPTIONS} value={muscleGroup} onChange={setMuscleGroup} />
-              {history && (
-                <WorkoutChartCards period={history.period} workouts={history.chartedWorkouts} />
-              )}
-            </>
-          )
-        }
-        sections={overview && sections}
-        renderItem={(workout) => <WorkoutRow workout={workout} muscleGroup={muscleGroup} />}
-        emptyState={
-          <EmptyState
-            icon="dumbbell"
-            title={
-              muscleGroup
-                ? `Nothing logged for ${MUSCLE_GROUP_LABELS[muscleGroup]}`
-                : 'No workouts logged'
-            }
-            message="Tap New workout, then add your exercises and sets."
-          />
-        }
-      />
+      {/* The session editor, which opens above this screen, writes on each keystroke. */}
+      <UpdateWhileFocused>
+        <SectionedList
+          header={
+            overview && (
+              <>
+                <WeekOverviewCard overview={overview} />
+                <RoutineList />
+                <PeriodSelector control={periodControl} />
+                <FilterChips
+                  options={FILTER_OPTIONS}
+                  value={muscleGroup}
+                  onChange={setMuscleGroup}
+                />
+                {history && (
+                  <WorkoutChartCards period={history.period} workouts={history.chartedWorkouts} />
+                )}
+              </>
+            )
+          }
+          sections={overview && sections}
+          renderItem={(workout) => <WorkoutRow workout={workout} muscleGroup={muscleGroup} />}
+          emptyState={
+            <EmptyState
+              icon="dumbbell"
+              title={
+                muscleGroup
+                  ? `Nothing logged for ${MUSCLE_GROUP_LABELS[muscleGroup]}`
+                  : 'No workouts logged'
+              }
+              message="Tap New workout, then add your exercises and sets."
+            />
+          }
+        />
+      </UpdateWhileFocused>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { buildUpdateWrite } from '@all-one/sync/store';
 import { screen } from '@testing-library/react-native';
 import { getButton, pickDate } from '../../../../test/interactions';
 import { renderApp, runAndFlush } from '../../../../test/render-app';
@@ -68,6 +69,34 @@ describe('entering a set', () => {
     expect(await querySets()).toEqual([{ isPlanned: true }]);
   });
 
+  it('keeps the typed text when a set is added', async () => {
+    const { user } = await renderNewWorkout('Squat');
+    await user.paste(screen.getByLabelText('Squat set 1 reps'), '8.5');
+
+    await user.press(getButton('Add set to Squat'));
+
+    expect(screen.getByLabelText('Squat set 1 reps')).toHaveDisplayValue('8.5');
+  });
+
+  it('does not move the typed text of a deleted set to the next one', async () => {
+    const { user } = await renderNewWorkout('Squat');
+    await user.press(getButton('Add set to Squat'));
+    await user.paste(screen.getByLabelText('Squat set 1 reps'), '8.5');
+
+    await user.press(getButton('Options for Squat set 1'));
+    await user.press(getButton('Delete set'));
+
+    expect(screen.getByLabelText('Squat set 1 reps')).toHaveDisplayValue('');
+  });
+
+  it('does not update the covered Workouts screen', async () => {
+    const { user } = await renderNewWorkout('Squat');
+
+    await logSet(user, 'Squat set 1', { reps: '8' });
+
+    expect(screen.queryByText('Sets per muscle group', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('marks a set as a warm-up', async () => {
     const { user, querySets } = await renderNewWorkout('Squat');
 
@@ -98,6 +127,24 @@ describe('with an earlier workout', () => {
     expect(screen.getByText('60 kg × 8')).toBeOnTheScreen();
     expect(screen.getByLabelText('Squat set 1 kg')).toHaveDisplayValue('60');
     expect(screen.getByText('0 kg lifted')).toBeOnTheScreen();
+  });
+
+  it('prefills and shows the set of the later of two workouts on one day', async () => {
+    const records = [
+      ...buildWorkout('2027-01-13', 'Morning', { Squat: [{ weightKg: 60, repCount: 8 }] }),
+      ...buildWorkout('2027-01-13', 'Evening', { Squat: [{ weightKg: 70, repCount: 8 }] }),
+      buildUpdateWrite('workoutSessions', '2027-01-13-Morning', {
+        startedAt: '2027-01-13T07:00:00.000Z',
+      }),
+      buildUpdateWrite('workoutSessions', '2027-01-13-Evening', {
+        startedAt: '2027-01-13T18:00:00.000Z',
+      }),
+    ];
+
+    await renderNewWorkout('Squat', { records });
+
+    expect(screen.getByText('70 kg × 8')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Squat set 1 kg')).toHaveDisplayValue('70');
   });
 
   it('completes a set and starts the rest timer in one tap while offline', async () => {

@@ -27,11 +27,28 @@ import { SetMenu } from './set-menu';
 import { tableStyles } from './set-table-layout';
 import { getSetInputError, SetValueInput, type ValueDraft } from './set-value-input';
 
+function PreviousSetCell({ set }: { set: ExerciseSet | null | undefined }): ReactNode {
+  const { formatSet } = useWorkoutFormatter();
+  if (set === undefined) return <View style={tableStyles.previousColumn} />;
+  return (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+      aria-label={`Last time: ${set ? formatSet(set) : 'none'}`}
+      style={tableStyles.previousColumn}
+    >
+      {set ? formatSet(set) : '–'}
+    </Text>
+  );
+}
+
 interface SetRowProps {
   exerciseName: string;
   setNumber: number;
   set: ExerciseSet;
-  previousSet: ExerciseSet | undefined;
+  /** Undefined while it loads, and null when there is none. */
+  previousSet: ExerciseSet | null | undefined;
   brokenRecord: RecordMetric | undefined;
   columns: readonly SetColumn[];
   onChange: (patch: ExerciseSet) => Promise<boolean>;
@@ -52,7 +69,6 @@ export function SetRow({
 }: SetRowProps): ReactNode {
   const palette = usePalette();
   const { locale, formatNumber } = useFormatter();
-  const { formatSet } = useWorkoutFormatter();
   const [drafts, setDrafts] = useState<Partial<Record<SetField, ValueDraft>>>({});
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isCompleted = isCompletedSet(set);
@@ -100,15 +116,7 @@ export function SetRow({
             {set.type ? SET_TYPE_LABELS[set.type].charAt(0) : formatNumber(setNumber)}
           </Text>
         </Touchable>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
-          aria-label={`Last time: ${previousSet ? formatSet(previousSet) : 'none'}`}
-          style={tableStyles.previousColumn}
-        >
-          {previousSet ? formatSet(previousSet) : '–'}
-        </Text>
+        <PreviousSetCell set={previousSet} />
         {columns.map((column) => (
           <View key={column.field} style={tableStyles.valueColumn}>
             <SetValueInput

@@ -57,8 +57,9 @@ export function SetTable({ exercise, actions, startsRestTimer }: SetTableProps):
   const { haptics } = useServices();
   const { startTimer } = useRestTimerActions();
   const columns = listSetColumns(useProfile().units, measure);
-  const history = useExerciseHistory(name) ?? [];
-  const earlierExercises = history.slice(history.findIndex((record) => record.id === id) + 1);
+  const history = useExerciseHistory(name);
+  const earlierExercises =
+    history?.slice(history.findIndex((record) => record.id === id) + 1) ?? [];
   const previousSets = getLatestSets(earlierExercises);
   const earlierRecords = findPersonalRecords(earlierExercises);
 
@@ -73,12 +74,12 @@ export function SetTable({ exercise, actions, startsRestTimer }: SetTableProps):
       <HeaderRow columns={columns} />
       {sets.map((set, index) => (
         <SetRow
-          // Sets have no id. With the length in the key, no row keeps the typed text of a deleted one.
-          key={`${index}/${sets.length}`}
+          // Sets have no id. With reindexCount in the key, no row keeps the typed text of another set.
+          key={`${index}/${actions.reindexCount}`}
           exerciseName={name}
           setNumber={getSetNumber(sets, index)}
           set={set}
-          previousSet={findPreviousSet(sets, index, previousSets)}
+          previousSet={history && (findPreviousSet(sets, index, previousSets) ?? null)}
           brokenRecord={findBrokenRecord(sets, index, earlierRecords)}
           columns={columns}
           onChange={(patch) => actions.updateSet(index, patch)}

@@ -35,7 +35,6 @@ interface SetValueInputProps {
   column: SetColumn;
   storedValue: number | undefined;
   draft: ValueDraft | undefined;
-
   isCompleted: boolean;
   onDraftChange: (draft: ValueDraft | undefined) => void;
   onSave: (storedValue: number | undefined) => Promise<boolean>;

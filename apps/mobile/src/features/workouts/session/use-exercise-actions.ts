@@ -5,6 +5,8 @@ import { useState } from 'react';
 import { useCommitWrites, useServices, useSession } from '../../../services';
 
 export interface ExerciseActions {
+  /** Increases when deleting or restoring a set has changed the indexes of the others. */
+  reindexCount: number;
   addSet: () => Promise<boolean>;
   /** An undefined value in `patch` clears its field. */
   updateSet: (index: number, patch: ExerciseSet) => Promise<boolean>;
@@ -24,6 +26,7 @@ export function useExerciseActions({
   const { dataStore } = useSession();
   const commitWrites = useCommitWrites();
   const [mutex] = useState(() => new Mutex());
+  const [reindexCount, setReindexCount] = useState(0);
 
   // A keystroke can arrive before the previous one has been rendered, so each edit starts from the stored sets.
   function editSets(transformSets: (sets: ExerciseSet[]) => ExerciseSet[]): Promise<boolean> {
@@ -36,17 +39,26 @@ export function useExerciseActions({
     });
   }
 
+  async function reindexSets(
+    transformSets: (sets: ExerciseSet[]) => ExerciseSet[],
+  ): Promise<boolean> {
+    const isSaved = await editSets(transformSets);
+    if (isSaved) setReindexCount((count) => count + 1);
+    return isSaved;
+  }
+
   return {
+    reindexCount,
     addSet: () => editSets(appendPlannedSet),
     updateSet: (index, patch) =>
       editSets((sets) =>
         sets.map((set, setIndex) => (setIndex === index ? { ...set, ...patch } : set)),
       ),
     async deleteSet(index) {
-      if (!(await editSets((sets) => sets.filter((_, setIndex) => setIndex !== index)))) return;
+      if (!(await reindexSets((sets) => sets.filter((_, setIndex) => setIndex !== index)))) return;
       // The default undo would restore the whole array, and so revert later edits of other sets.
       const restoreSet = (): Promise<boolean> =>
-        editSets((sets) => [
+        reindexSets((sets) => [
           ...sets.slice(0, index),
           ...renderedSets.slice(index, index + 1),
           ...sets.slice(index),
