@@ -63,7 +63,11 @@ export function SensorNotice(): ReactNode {
       <Notice
         icon="information-outline"
         title="This count is partial"
-        message="This phone counts steps only while the app is open. Health Connect can fill in the rest."
+        message={
+          healthConnect
+            ? 'This phone counts steps only while the app is open. Health Connect can fill in the rest.'
+            : 'Your earlier steps couldn’t be read. The app tries again the next time you open it.'
+        }
       />
     )
   );

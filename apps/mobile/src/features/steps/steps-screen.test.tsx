@@ -1,6 +1,7 @@
 import { buildStepDayId } from '@all-one/domain/steps';
 import { buildSetWrite } from '@all-one/sync/store';
 import { screen } from '@testing-library/react-native';
+import { FakePedometer } from '../../../../../dev/fakes/fake-pedometer';
 import { getButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/render-app';
 
@@ -78,4 +79,14 @@ it.each([
 
   expect(screen.getByText('0 of 12,000')).toBeOnTheScreen();
   expect(screen.getByText('Today · 2-day streak')).toBeOnTheScreen();
+});
+
+it('explains a failed history query without Health Connect on a phone that lacks it', async () => {
+  const pedometer = new FakePedometer();
+  pedometer.permission = 'granted';
+  pedometer.queryStepCount = () => Promise.reject(new Error('the query failed'));
+
+  await renderSteps({ overrides: { pedometer, healthConnect: null } });
+
+  expect(screen.getByText(/^Your earlier steps couldn’t be read/)).toBeOnTheScreen();
 });
