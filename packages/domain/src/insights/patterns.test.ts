@@ -4,6 +4,7 @@ import {
   simulateUser,
 } from '../../../../dev/pattern-simulation/simulate-user';
 import { getWeekday } from '../dates';
+import { findPatterns } from './patterns';
 
 const NOTHING_LOGGED = {
   waterVolume: 0,
@@ -71,6 +72,35 @@ it('does not count a day without water entries as a day with little water', () =
   const days = simulateUser(1, 0).map((day) => ({ ...day, waterVolume: 0 }));
 
   expect(getResult(days, 'mood', 'water').table).toMatchObject({
+    conditionDayCount: 0,
+    otherDayCount: 0,
+  });
+});
+
+it('yields at least once per 100 of the 5,999 permutations of a finding', () => {
+  expect([...findPatterns(simulateUser(1, 0.45))].length).toBeGreaterThanOrEqual(60);
+});
+
+it("compares attendance with the previous day's mood", () => {
+  const days = simulateUser(1, 0).map((day, index, allDays) => ({
+    ...day,
+    totalClassCount: 1,
+    presentClassCount: Number(allDays[index - 1]?.moodEntries[0]?.mood === 'good'),
+  }));
+
+  expect(getResult(days, 'attendance', 'mood')).toMatchObject({
+    status: 'found',
+    table: { otherOutcomeCount: 0 },
+  });
+});
+
+it('does not count a recurring expense as a day of spending', () => {
+  const days = simulateUser(1, 0).map((day) => ({
+    ...day,
+    expenses: day.expenses.map((expense) => ({ ...expense, recurringExpenseId: 'rent' })),
+  }));
+
+  expect(getResult(days, 'expenses', 'mood').table).toMatchObject({
     conditionDayCount: 0,
     otherDayCount: 0,
   });

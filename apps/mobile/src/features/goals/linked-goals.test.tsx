@@ -125,6 +125,22 @@ it('stops counting after the deadline', async () => {
   expect(getButton(/^Linked, 10%, Expired/)).toBeOnTheScreen();
 });
 
+it('counts nothing before a start date in the future', async () => {
+  const goal = buildSetWrite('goals', 'linked', {
+    ...GOAL,
+    source: 'waterGoalDays',
+    startDate: '2027-01-20',
+  });
+
+  await renderApp({
+    initialRoute: 'Goals',
+    now: '2027-01-14T12:00:00',
+    records: [goal, ...buildWaterWrites('2027-01-14')],
+  });
+
+  expect(getButton(/^Linked, 0%/)).toBeOnTheScreen();
+});
+
 it('creates a linked goal, which has no +1 button', async () => {
   const { user } = await renderApp({
     initialRoute: 'Goals',
