@@ -4,6 +4,7 @@ import type { DeviceLocale, DeviceServices } from '../../apps/mobile/src/service
 import { FakeApiClient } from './fake-api-client';
 import { FakeDatabaseFiles } from './fake-database-files';
 import { FakeDeviceLock } from './fake-device-lock';
+import { FakeFiles } from './fake-files';
 import { FakeHaptics } from './fake-haptics';
 import { FakeHealthConnect } from './fake-health-connect';
 import { FakeHomeWidget } from './fake-home-widget';
@@ -35,6 +36,7 @@ export class FakeDevice implements DeviceServices {
   readonly deviceLocale: StoreApi<DeviceLocale> = createStore(() => DEFAULT_LOCALE);
   readonly isForeground: StoreApi<boolean> = createStore<boolean>(() => true);
   readonly isConnected: StoreApi<boolean> = createStore<boolean>(() => true);
+  readonly files = new FakeFiles();
   readonly haptics = new FakeHaptics();
   readonly toasts = new FakeToasts();
   readonly links = new FakeLinks();

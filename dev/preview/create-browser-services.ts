@@ -23,6 +23,7 @@ export interface BrowserServices extends DeviceServices {
   homeWidget: FakeHomeWidget;
   deviceLock: FakeDeviceLock;
 }
+import { browserFiles } from './browser-files';
 
 const secureStorage: SecureStorage = {
   getItem: (key) => Promise.resolve(localStorage.getItem(key)),
@@ -54,6 +55,7 @@ export function createBrowserServices(): BrowserServices {
     deviceLocale: createDeviceLocaleStore(isForeground),
     isForeground,
     isConnected: createConnectionStore(),
+    files: browserFiles,
     haptics: new FakeHaptics(),
     toasts,
     links: new FakeLinks(),

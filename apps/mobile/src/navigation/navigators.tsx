@@ -9,6 +9,7 @@ import { HomeScreen } from '../features/home';
 import { signInScreens, WelcomeScreen } from '../features/sign-in';
 import { assignmentScreens } from '../features/assignments';
 import { attendanceScreens } from '../features/attendance';
+import { dataTransferScreens } from '../features/data-transfer';
 import { expenseScreens } from '../features/expenses';
 import { goalScreens } from '../features/goals';
 import { habitScreens } from '../features/habits';
@@ -80,6 +81,7 @@ export function MainNavigator(props: NavigatorProps): ReactNode {
       {signInScreens}
       {assignmentScreens}
       {attendanceScreens}
+      {dataTransferScreens}
       {expenseScreens}
       {goalScreens}
       {habitScreens}

@@ -1,5 +1,6 @@
 import type { AssignmentRoutes } from '../features/assignments/routes';
 import type { AttendanceRoutes } from '../features/attendance/routes';
+import type { DataTransferRoutes } from '../features/data-transfer/routes';
 import type { ExpenseRoutes } from '../features/expenses/routes';
 import type { GoalRoutes } from '../features/goals/routes';
 import type { HabitRoutes } from '../features/habits/routes';
@@ -14,6 +15,7 @@ import type { WorkoutRoutes } from '../features/workouts/routes';
 
 export type Routes = { Home: undefined } & AssignmentRoutes &
   AttendanceRoutes &
+  DataTransferRoutes &
   ExpenseRoutes &
   GoalRoutes &
   HabitRoutes &

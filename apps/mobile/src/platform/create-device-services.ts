@@ -6,6 +6,7 @@ import { createConnectionStore } from './connectivity';
 import { databaseFiles } from './database-files';
 import { createDeviceLocaleStore } from './device-locale';
 import { createDeviceLock } from './device-lock';
+import { files } from './files';
 import { haptics } from './haptics';
 import { createHealthConnect } from './health-connect';
 import { createHomeWidget } from './home-widget';
@@ -28,6 +29,7 @@ export function createDeviceServices(apiUrl: string | undefined): DeviceServices
     deviceLocale: createDeviceLocaleStore(isForeground),
     isForeground,
     isConnected: createConnectionStore(),
+    files,
     haptics,
     toasts,
     links,

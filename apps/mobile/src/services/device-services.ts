@@ -5,6 +5,7 @@ import type { SqlConnection } from '@all-one/sync/sqlite';
 import type { Unsubscribe } from '@all-one/sync/store';
 import type { StoreApi } from 'zustand/vanilla';
 import type { DeviceLock } from './device-lock';
+import type { Files } from './files';
 import type { HealthConnect } from './health-connect';
 import type { HomeWidget } from './home-widget';
 import type { Notifications } from './notifications';
@@ -61,6 +62,7 @@ export interface DeviceServices {
   deviceLocale: StoreApi<DeviceLocale>;
   isForeground: StoreApi<boolean>;
   isConnected: StoreApi<boolean>;
+  files: Files;
   haptics: Haptics;
   toasts: Toasts;
   links: Links;

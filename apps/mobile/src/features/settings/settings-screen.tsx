@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useIsFirstPullComplete } from '../../services';
 import { Screen, ScrollContent, Text } from '../../ui';
+import { DataTransferSection } from '../data-transfer';
 import { AccountSection } from './account-section';
 import { AppSection } from './app-section';
 import { BodySection } from './body-section';
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactNode {
         <AppSection disabled={isProfileLocked} />
         <BodySection disabled={isProfileLocked} />
         <PreferencesSection disabled={isProfileLocked} />
+        <DataTransferSection />
         <SyncSection />
         <AccountSection />
       </ScrollContent>
