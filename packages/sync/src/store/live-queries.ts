@@ -36,6 +36,20 @@ function findInsertionIndex(
   return lowIndex;
 }
 
+/** Whether `page` is as long as `previousPage` and does not extend past its last record. */
+function isWithinPage(
+  page: readonly UntypedRecord[],
+  previousPage: readonly UntypedRecord[],
+  compare: Comparator,
+): boolean {
+  const [lastRecord, previousLastRecord] = [page[previousPage.length - 1], previousPage.at(-1)];
+  return (
+    lastRecord !== undefined &&
+    previousLastRecord !== undefined &&
+    compare(lastRecord, previousLastRecord) <= 0
+  );
+}
+
 export function createRecordsQuery(
   storage: RecordStorage,
   collection: string,
@@ -55,18 +69,16 @@ export function createRecordsQuery(
         .filter((record) => matchesQuery(collection, record, query));
       if (!hasChangedRecord && matchingRecords.length === 0) return records;
 
-      // A record that leaves a full page is replaced by one that only the storage holds.
-      const needsReplacement = hasChangedRecord && records.length === query.limit;
-      if (needsReplacement || matchingRecords.length > MAX_MERGED_RECORD_COUNT) {
-        const unchangedById = new Map(nextRecords.map((record) => [record.id, record]));
-        const storedRecords = await storage.queryRecords(collection, query);
-        return storedRecords.map((record) => unchangedById.get(record.id) ?? record);
-      }
-
       for (const record of matchingRecords) {
         nextRecords.splice(findInsertionIndex(nextRecords, record, compare), 0, record);
       }
-      return nextRecords.slice(0, query.limit);
+      const page = nextRecords.slice(0, query.limit);
+      if (records.length !== query.limit || isWithinPage(page, records, compare)) return page;
+
+      // A record has left a full page, and only the storage holds the one that replaces it.
+      const recordById = new Map(page.map((record) => [record.id, record]));
+      const storedRecords = await storage.queryRecords(collection, query);
+      return storedRecords.map((record) => recordById.get(record.id) ?? record);
     },
   };
 }

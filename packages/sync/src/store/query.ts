@@ -100,5 +100,9 @@ export function createRecordComparator(
   }
 
   const direction = query.order === 'descending' ? -1 : 1;
-  return (a, b) => (getSortKey(a) < getSortKey(b) ? -direction : direction);
+  return (a, b) => {
+    const [keyA, keyB] = [getSortKey(a), getSortKey(b)];
+    if (keyA === keyB) return 0;
+    return keyA < keyB ? -direction : direction;
+  };
 }
