@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useLocalSetting, useServices } from '../../services';
 import { IS_APP_LOCK_ENABLED } from '../../services/device-lock';
 import { Column } from '../../ui';
+import { IsCoveredContext } from '../../ui/overlays/covered-context';
 import { LockCover, LockScreen } from './lock-screen';
 
 /** `children` stay mounted while locked, so that an open form keeps its text and the rest timer still ends. */
@@ -30,7 +31,7 @@ export function AppLockGate({ children }: PropsWithChildren): ReactNode {
   return (
     <Column fills>
       <Column fills collapsable={false} aria-hidden={isCovered}>
-        {children}
+        <IsCoveredContext value={isCovered}>{children}</IsCoveredContext>
       </Column>
       {isLocked ? <LockScreen onUnlock={() => setIsLocked(false)} /> : isCovered && <LockCover />}
     </Column>

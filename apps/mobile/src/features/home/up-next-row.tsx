@@ -138,6 +138,6 @@ export function UpNextRow({ item }: { item: UpNextItem }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { columnGap: spacing.sm, paddingVertical: spacing.xs },
-  titles: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE },
-  controls: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%' },
+  titles: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: spacing.xs },
+  controls: { alignContent: 'center', minHeight: MIN_TOUCH_SIZE, maxWidth: '100%' },
 });

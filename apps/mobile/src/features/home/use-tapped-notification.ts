@@ -1,21 +1,8 @@
-import type { TrackerName } from '@all-one/domain/trackers';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import type { LinkedRoute } from '../../navigation/deep-links';
 import { useAppNavigation } from '../../navigation/stack';
+import { TRACKER_ROUTES } from '../../navigation/tracker-routes';
 import { useServices } from '../../services';
-
-const TRACKER_ROUTES = {
-  assignments: 'Assignments',
-  attendance: 'Attendance',
-  expenses: 'Expenses',
-  goals: 'Goals',
-  habits: 'Habits',
-  mood: 'Mood',
-  steps: 'Steps',
-  water: 'Water',
-  workouts: 'Workouts',
-} as const satisfies Record<TrackerName, LinkedRoute>;
 
 /** Opens the screen of a tapped notification. Home calls it because Home is always at the bottom of the stack. */
 export function useTappedNotification(): void {

@@ -1,9 +1,11 @@
 import type { TrackerReminderSettings } from '@all-one/domain/reminders';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useProfile } from '../../services';
 import {
   AccentProvider,
   IconBadge,
+  MAX_CONSTRAINED_FONT_SCALE,
   OptionRow,
   RowGroup,
   SwitchRow,
@@ -43,6 +45,7 @@ function ReminderGroup({
 }: ReminderGroupProps): ReactNode {
   const { updateReminder } = useReminderActions();
   const isHidden = useProfile().hiddenTrackers?.includes(tracker);
+  const showsIcon = useWindowDimensions().fontScale <= MAX_CONSTRAINED_FONT_SCALE;
   const { title, icon } = TRACKER_STYLES[tracker];
   return (
     <AccentProvider accent={tracker}>
@@ -50,7 +53,7 @@ function ReminderGroup({
         <SwitchRow
           title={title}
           subtitle={isHidden ? 'Paused while this tracker is hidden' : description}
-          leading={<IconBadge name={icon} size={36} />}
+          leading={showsIcon && <IconBadge name={icon} size={36} />}
           isOn={isEnabled}
           onChange={(isOn) => updateReminder(tracker, { isEnabled: isOn })}
         />
