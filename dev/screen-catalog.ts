@@ -67,7 +67,7 @@ export const SCREEN_CATALOG: Record<ScreenName, CatalogEntry> = {
   SkipForecast: { labels: [ATTENDANCE, /^Can I skip tomorrow/], content: /%|No classes/ },
   Subject: { labels: SUBJECT, content: /required/ },
   SubjectForm: { labels: [ATTENDANCE, /^New subject$/] },
-  Timetable: { labels: [ATTENDANCE, /^Timetable$/], content: /Monday/ },
+  Timetable: { labels: [ATTENDANCE, /^Timetable$/], content: /\d:\d\d|No classes/ },
   TimetableSlotForm: { labels: [...SUBJECT, /^Add a weekly class$/] },
   UnmarkedClasses: { labels: [ATTENDANCE, /past class(es)? to mark$/], content: /Present/ },
   Assignments: { labels: [ASSIGNMENTS], content: /Pending \d/ },

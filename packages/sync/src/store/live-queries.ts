@@ -57,6 +57,12 @@ export function createRecordsQuery(
 ): LiveQuery<UntypedRecord[]> {
   const compare = createRecordComparator(collection, query);
 
+  async function reloadRecords(currentRecords: readonly UntypedRecord[]): Promise<UntypedRecord[]> {
+    const recordById = new Map(currentRecords.map((record) => [record.id, record]));
+    const storedRecords = await storage.queryRecords(collection, query);
+    return storedRecords.map((record) => recordById.get(record.id) ?? record);
+  }
+
   return {
     loadValue: () => storage.queryRecords(collection, query),
 
@@ -69,16 +75,16 @@ export function createRecordsQuery(
         .filter((record) => matchesQuery(collection, record, query));
       if (!hasChangedRecord && matchingRecords.length === 0) return records;
 
+      if (matchingRecords.length > MAX_MERGED_RECORD_COUNT) return reloadRecords(nextRecords);
+
       for (const record of matchingRecords) {
         nextRecords.splice(findInsertionIndex(nextRecords, record, compare), 0, record);
       }
       const page = nextRecords.slice(0, query.limit);
-      if (records.length !== query.limit || isWithinPage(page, records, compare)) return page;
-
-      // A record has left a full page, and only the storage holds the one that replaces it.
-      const recordById = new Map(page.map((record) => [record.id, record]));
-      const storedRecords = await storage.queryRecords(collection, query);
-      return storedRecords.map((record) => recordById.get(record.id) ?? record);
+      // When a record leaves a full page, only the storage holds the one that replaces it.
+      const isPageIncomplete =
+        records.length === query.limit && !isWithinPage(page, records, compare);
+      return isPageIncomplete ? reloadRecords(page) : page;
     },
   };
 }
