@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { TimePickerModal } from 'react-native-paper-dates';
 import { getButton } from '../../../test/interactions';
 import {
   buildRemindedHabit,
@@ -91,6 +92,16 @@ describe('locking', () => {
     await runAndFlush(() => device.links.emitUrl('allone://water'));
 
     expect(screen.getByRole('heading')).toHaveTextContent('The app is locked');
+  });
+
+  it('hides an open picker, which is a native modal', async () => {
+    const { user, resumeAppAt } = await renderWithLock('failed');
+    await user.press(getButton(/^Reminders/));
+    await user.press(getButton('Read, 22:00'));
+
+    await resumeAppAt(LATER_TIME);
+
+    expect(screen.UNSAFE_getByType(TimePickerModal.type).props.visible).toBe(false);
   });
 
   it('opens with a warning after the passcode was removed', async () => {

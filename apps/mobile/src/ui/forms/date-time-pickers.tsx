@@ -8,7 +8,7 @@ import {
   type LocalDate,
   type LocalTime,
 } from '@all-one/domain/dates';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import {
   DatePickerModal,
   en,
@@ -16,6 +16,7 @@ import {
   TimePickerModal,
 } from 'react-native-paper-dates';
 import { useFormatter } from '../format';
+import { IsCoveredContext } from '../overlays/covered-context';
 
 interface PickerProps<Value> {
   label: string;
@@ -46,6 +47,7 @@ export function DatePicker({
 }: PickerProps<LocalDate> & DateLimits): ReactNode {
   const { weekStart } = useFormatter();
   const locale = usePickerLocale();
+  const isCovered = useContext(IsCoveredContext);
 
   function confirmDate({ date }: { date: Date | undefined }): void {
     onClose();
@@ -54,7 +56,7 @@ export function DatePicker({
 
   return (
     <DatePickerModal
-      visible
+      visible={!isCovered}
       mode="single"
       locale={locale}
       label={label}
@@ -72,6 +74,7 @@ export function DatePicker({
 export function TimePicker({ label, value, onChange, onClose }: PickerProps<LocalTime>): ReactNode {
   const { uses24HourClock } = useFormatter();
   const locale = usePickerLocale();
+  const isCovered = useContext(IsCoveredContext);
   const minuteOfDay = toMinuteOfDay(value);
 
   function confirmTime({ hours, minutes }: { hours: number; minutes: number }): void {
@@ -81,7 +84,7 @@ export function TimePicker({ label, value, onChange, onClose }: PickerProps<Loca
 
   return (
     <TimePickerModal
-      visible
+      visible={!isCovered}
       locale={locale}
       label={label}
       confirmLabel="Done"
