@@ -80,6 +80,6 @@ export const SCREEN_CATALOG: Record<ScreenName, CatalogEntry> = {
   ExerciseList: { labels: [WORKOUTS, /^Exercises and records$/], content: /Bench press/ },
   ExerciseDetail: {
     labels: [WORKOUTS, /^Exercises and records$/, /^Bench press/],
-    content: /kg ×/,
+    content: /kg\s×/,
   },
 };
