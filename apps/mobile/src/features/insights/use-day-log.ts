@@ -46,29 +46,23 @@ export function useDayLog(
     steps: [...selectLargestStepCounts(records.stepDays.filter(isOfDay)).values()].map(
       ({ stepCount }) => ({ title: formatter.formatCount(stepCount, 'step') }),
     ),
-    water: records.waterEntries
-      .filter(isOfDay)
-      .map(({ volumeMl, loggedAt }) => ({
-        title: formatter.formatQuantity(toDisplayValue(volumeMl, volumeUnit), volumeUnit),
-        loggedAt,
-      })),
+    water: records.waterEntries.filter(isOfDay).map(({ volumeMl, loggedAt }) => ({
+      title: formatter.formatQuantity(toDisplayValue(volumeMl, volumeUnit), volumeUnit),
+      loggedAt,
+    })),
     habits: records.habits.flatMap((habit) =>
       records.habitChecks
         .filter((check) => check.habitId === habit.id && isOfDay(check))
         .map((check) => ({ title: habit.name, detail: describeCheck(check, habit) })),
     ),
-    expenses: records.expenses
-      .filter(isOfDay)
-      .map(({ amountMinor, currency, note, category }) => ({
-        title: formatter.formatAmount(amountMinor, currency),
-        detail: note ?? CATEGORY_LABELS[category],
-      })),
-    goals: goalUpdates
-      .filter(isOfDay)
-      .map(({ goal, amount }) => ({
-        title: goal.title,
-        detail: formatGoalChange(goal, amount, formatter),
-      })),
+    expenses: records.expenses.filter(isOfDay).map(({ amountMinor, currency, note, category }) => ({
+      title: formatter.formatAmount(amountMinor, currency),
+      detail: note ?? CATEGORY_LABELS[category],
+    })),
+    goals: goalUpdates.filter(isOfDay).map(({ goal, amount }) => ({
+      title: goal.title,
+      detail: formatGoalChange(goal, amount, formatter),
+    })),
     workouts: joinWorkouts(records.workoutSessions.filter(isOfDay), records.exercises)
       .filter(isWorkoutDone)
       .map(({ name, exercises, startedAt }) => ({

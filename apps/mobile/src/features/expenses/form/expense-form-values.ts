@@ -32,17 +32,15 @@ export function createExpenseFormSchema(
     category: expenseCategorySchema.required(),
     note: noteSchema.defined(),
     repeat: string().oneOf(REPEAT_VALUES).required(),
-    date: localDateSchema
-      .required()
-      .when('repeat', {
-        is: 'never',
-        then: (schema) =>
-          schema.test(
-            'maxDate',
-            'Pick today or earlier, or make it repeat',
-            (date) => date <= maxDate,
-          ),
-      }),
+    date: localDateSchema.required().when('repeat', {
+      is: 'never',
+      then: (schema) =>
+        schema.test(
+          'maxDate',
+          'Pick today or earlier, or make it repeat',
+          (date) => date <= maxDate,
+        ),
+    }),
   });
 }
 
