@@ -1,12 +1,7 @@
 import type { MarkStatus, TimetabledClass, TimetableSlot } from '@all-one/domain/attendance';
 import { addDays } from '@all-one/domain/dates';
-import {
-  buildRemoveWrite,
-  buildSetWrite,
-  buildUpdateWrite,
-  type DataStore,
-  type Write,
-} from '@all-one/sync/store';
+import { buildSetWrite, buildUpdateWrite, type DataStore, type Write } from '@all-one/sync/store';
+import { buildCascadeRemoveWrites } from '../../services/cascade-remove-writes';
 
 /** Idempotent: every call for one class sets the same record. */
 export function buildClassMarkWrite(
@@ -31,15 +26,13 @@ export function buildSlotReplacementWrites(
 }
 
 /** Removes the subject with its slots and marks. Its assignments stay. */
-export async function buildSubjectRemovalWrites(
+export function buildSubjectRemovalWrites(
   dataStore: DataStore,
   subjectId: string,
 ): Promise<Write[]> {
-  const slots = await dataStore.queryRecords('timetableSlots', { parentIds: [subjectId] });
-  const marks = await dataStore.queryRecords('attendanceMarks', { parentIds: [subjectId] });
-  return [
-    buildRemoveWrite('subjects', subjectId),
-    ...slots.map(({ id }) => buildRemoveWrite('timetableSlots', id)),
-    ...marks.map(({ id }) => buildRemoveWrite('attendanceMarks', id)),
-  ];
+  return buildCascadeRemoveWrites(dataStore, {
+    collection: 'subjects',
+    id: subjectId,
+    childCollections: ['timetableSlots', 'attendanceMarks'],
+  });
 }

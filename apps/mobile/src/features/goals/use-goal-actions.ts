@@ -4,11 +4,11 @@ import type { Goal } from '@all-one/domain/goals';
 import {
   buildDiffWrite,
   buildIncrementWrite,
-  buildRemoveWrite,
   buildSetWrite,
   type Write,
 } from '@all-one/sync/store';
 import { useCommitWrites, useEntryTimeFactory, useServices, useSession } from '../../services';
+import { buildCascadeRemoveWrites } from '../../services/cascade-remove-writes';
 import { useFormatter, useRequestConfirmation } from '../../ui';
 import { formatGoalChange } from './goal-labels';
 
@@ -57,11 +57,13 @@ export function useGoalActions(): GoalActions {
         confirmLabel: 'Delete goal',
       });
       if (!isConfirmed) return false;
-      const entries = await dataStore.queryRecords('goalEntries', { parentIds: [id] });
-      return commitWrites([
-        buildRemoveWrite('goals', id),
-        ...entries.map((entry) => buildRemoveWrite('goalEntries', entry.id)),
-      ]);
+      return commitWrites(
+        await buildCascadeRemoveWrites(dataStore, {
+          collection: 'goals',
+          id,
+          childCollections: ['goalEntries'],
+        }),
+      );
     },
   };
 }

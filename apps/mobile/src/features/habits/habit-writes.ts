@@ -14,6 +14,7 @@ import {
   type DataStore,
   type Write,
 } from '@all-one/sync/store';
+import { buildCascadeRemoveWrites } from '../../services/cascade-remove-writes';
 
 export type CheckFields = Pick<HabitCheck, 'amount' | 'isSkipped'>;
 
@@ -87,12 +88,11 @@ export async function buildHabitDeleteWrites(
   dataStore: DataStore,
   habitId: string,
 ): Promise<Write[]> {
-  const checks = await dataStore.queryRecords('habitChecks', { parentIds: [habitId] });
-  const changes = await dataStore.queryRecords('habitChanges', { parentIds: [habitId] });
-  return [
-    buildRemoveWrite('habits', habitId),
-    buildRemoveWrite('habitReminders', habitId),
-    ...checks.map(({ id }) => buildRemoveWrite('habitChecks', id)),
-    ...changes.map(({ id }) => buildRemoveWrite('habitChanges', id)),
-  ];
+  const writes = await buildCascadeRemoveWrites(dataStore, {
+    collection: 'habits',
+    id: habitId,
+    childCollections: ['habitChecks', 'habitChanges'],
+  });
+  // A reminder shares its habit's id and has no parent field.
+  return [...writes, buildRemoveWrite('habitReminders', habitId)];
 }
