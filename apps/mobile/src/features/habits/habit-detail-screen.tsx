@@ -1,6 +1,7 @@
 import { getHabitDay } from '@all-one/domain/habits';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { RouteProps } from '../../navigation/stack';
+import { useCloseWhenDeleted } from '../../navigation/use-close-when-deleted';
 import { useCommitWrites, useToday } from '../../services';
 import { ActionSheet, Button, IconButton, Row, Screen, ScrollContent } from '../../ui';
 import { HabitCalendarCard } from './habit-calendar-card';
@@ -53,10 +54,7 @@ export function HabitDetailScreen({ route, navigation }: RouteProps<'HabitDetail
   const [selection, setSelection] = useState<HabitDaySelection | null>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  const isDeleted = history === null;
-  useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
+  useCloseWhenDeleted(history);
   if (!history) return <Screen title="" accent="habits" />;
 
   const { habit } = history;

@@ -32,6 +32,8 @@ export const HabitLink = memo(function HabitLink({
       style={{ minHeight: MIN_TOUCH_SIZE, paddingVertical: 4 }}
     >
       <Text weight="semibold">{habit.name}</Text>
+      {/* Reserves the line, so that the rows below do not move when the streaks load. */}
+      {!streaks && <Text variant="caption"> </Text>}
       {streaks && (
         <Row style={{ gap: 2 }}>
           <Icon name="fire" size={14} color={streakColor} />

@@ -2,6 +2,7 @@ import { listWeekdays } from '@all-one/domain/dates';
 import {
   getScheduleKind,
   HABIT_AMOUNT_FRACTION_DIGIT_COUNT,
+  inflectUnit,
   type HabitDay,
   type HabitDayStatus,
   type HabitRules,
@@ -42,7 +43,7 @@ function formatSchedule(schedule: HabitSchedule, formatter: Formatter): string {
 }
 
 function formatHabitAmount(amount: number, unit: string | undefined, formatter: Formatter): string {
-  return `${formatter.formatNumber(amount, HABIT_AMOUNT_FRACTION_DIGIT_COUNT)} ${unit ?? ''}`.trim();
+  return `${formatter.formatNumber(amount, HABIT_AMOUNT_FRACTION_DIGIT_COUNT)} ${inflectUnit(unit ?? '', amount)}`.trim();
 }
 
 export function formatTarget(

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getButton } from '../../../test/interactions';
 import { advanceTime, renderApp, runAndFlush } from '../../../test/render-app';
 import { buildHabit } from '../../../test/habit-records';
@@ -78,6 +78,7 @@ describe('checks', () => {
     { comparison: 'atLeast', text: '1,5', expected: '1.5 cups, not done' },
     { comparison: 'atLeast', text: '2', expected: '2 cups, done' },
     { comparison: 'atMost', text: '0', expected: '0 cups, done' },
+    { comparison: 'atMost', text: '1', expected: '1 cup, done' },
     { comparison: 'atMost', text: '3', expected: '3 cups, missed' },
   ])('shows "$expected" for a target of $comparison 2', async ({ comparison, text, expected }) => {
     const { user } = await renderHabits(
@@ -120,6 +121,33 @@ describe('checks', () => {
     await renderHabits(records, { initialRoute: 'Home' });
 
     expect(getButton('Habits: 1 of 2 done, 1 left today')).toBeOnTheScreen();
+  });
+});
+
+describe('the first content', () => {
+  /** Only the queries that the opened screen starts on mount are answered. */
+  async function openWithInitialQueries({ getSession }, button) {
+    fireEvent.press(button);
+    jest.spyOn(getSession().dataStore, 'subscribe').mockReturnValue(() => undefined);
+    await runAndFlush();
+  }
+
+  it('includes the Today card of the list', async () => {
+    const app = await renderHabits(buildHabit('Read', { checkedDates: ['2027-01-14'] }), {
+      initialRoute: 'Home',
+    });
+
+    await openWithInitialQueries(app, getButton(/^Habits:/));
+
+    expect(screen.getByLabelText('1 of 7 done this week')).toBeOnTheScreen();
+  });
+
+  it('includes the calendar of the detail screen', async () => {
+    const app = await renderHabits(buildHabit('Read', { checkedDates: ['2027-01-13'] }));
+
+    await openWithInitialQueries(app, getButton(/Read, streak/));
+
+    expect(getButton('Yesterday, done')).toBeOnTheScreen();
   });
 });
 

@@ -1,18 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/stack';
-import { useRecordCount } from '../../services';
+import { useRecordCount, useToday } from '../../services';
 import { EmptyState, IconButton, PeriodSelector, Screen, SectionedList, usePeriod } from '../../ui';
 import { HabitDaySheet, type HabitDaySelection } from './habit-day-sheet';
 import { HabitGridHeader } from './habit-grid-header';
 import { HabitRow } from './habit-row';
 import { HabitsChartCard, HabitsTodayCard } from './habits-summary-cards';
 import { useHabitGrid } from './use-habit-grid';
+import { useActiveHabitHistories } from './use-habits';
 
 export function HabitsScreen(): ReactNode {
   const navigation = useAppNavigation();
   const periodControl = usePeriod('week');
-  const grid = useHabitGrid(periodControl.period);
+  const today = useToday();
+  // Queries run in subscription order, so this one precedes the rows and their whole-history queries.
+  const currentHistories = useActiveHabitHistories({ startDate: today, endDate: today });
   const habitCount = useRecordCount('habits');
+  const grid = useHabitGrid(periodControl.period);
   const [selection, setSelection] = useState<HabitDaySelection | null>(null);
   const hasActiveHabits = grid !== undefined && grid.histories.length > 0;
   const items = grid?.histories.map((history, index) => ({
@@ -41,7 +45,7 @@ export function HabitsScreen(): ReactNode {
         header={
           hasActiveHabits && (
             <>
-              <HabitsTodayCard />
+              <HabitsTodayCard histories={currentHistories} />
               <PeriodSelector control={periodControl} />
             </>
           )

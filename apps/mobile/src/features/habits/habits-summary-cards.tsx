@@ -4,6 +4,7 @@ import {
   calculateCompletionPercent,
   countDoneHabitsByDate,
   summarizeHabitsToday,
+  type HabitHistory,
 } from '@all-one/domain/habits';
 import type { ReactNode } from 'react';
 import {
@@ -18,12 +19,15 @@ import {
   useFormatter,
 } from '../../ui';
 import type { HabitGrid } from './use-habit-grid';
-import { useActiveHabitHistories } from './use-habits';
 
-export function HabitsTodayCard(): ReactNode {
+/** `histories` must hold the checks of the current week. */
+export function HabitsTodayCard({
+  histories,
+}: {
+  histories: readonly HabitHistory[] | undefined;
+}): ReactNode {
   const { formatNumber, formatPercent, today, weekStart } = useFormatter();
   const weekRange = getWeekRange(today, weekStart);
-  const histories = useActiveHabitHistories(weekRange);
   const day = histories && summarizeHabitsToday(histories, { today, weekStart });
   const week = histories && calculateCompletion(histories, weekRange, { today, weekStart });
   const weekPercent = week ? calculateCompletionPercent(week) : 0;
