@@ -1,3 +1,4 @@
+import { buildSetWrite } from '@all-one/sync/store';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getButton, pickDate } from '../../../test/interactions';
 import { runAndFlush } from '../../../test/render-app';
@@ -31,6 +32,18 @@ describe('subject card', () => {
     expect(screen.getByText('No classes yet')).toBeOnTheScreen();
   });
 
+  it('does not re-render when another subject is marked', async () => {
+    const { user } = await renderOffline('Attendance', [
+      buildSubject({ name: 'Physics' }),
+      buildSetWrite('subjects', 'biology', { name: 'Biology', requiredPercent: 75 }),
+    ]);
+    const initialProps = screen.getByText('Biology').props;
+
+    await user.press(getButton('Present, Physics'));
+
+    expect(screen.getByText('Biology').props).toBe(initialProps);
+  });
+
   it('archives a subject whose term has ended', async () => {
     const { user } = await renderOffline('Attendance', [
       buildSubject({ termEndDate: '2027-01-13' }),
@@ -41,6 +54,12 @@ describe('subject card', () => {
     expect(screen.queryByText('Physics')).not.toBeOnTheScreen();
     expect(getButton('Archived subjects')).toBeOnTheScreen();
   });
+});
+
+it('says so when every subject is archived', async () => {
+  await renderOffline('Attendance', [buildSubject({ archivedDate: '2027-01-13' })]);
+
+  expect(screen.getByText('All subjects are archived')).toBeOnTheScreen();
 });
 
 describe('subject form', () => {

@@ -19,7 +19,7 @@ import {
   useFormatter,
 } from '../../ui';
 import { formatAttendancePercent, formatAttendanceRatio } from './attendance-text';
-import { SubjectCard } from './subject-card';
+import { SubjectListItem } from './subject-list-item';
 import { TodayClasses } from './today-classes';
 import { useAttendanceRecords } from './use-attendance-records';
 
@@ -85,17 +85,12 @@ export function AttendanceScreen({ navigation }: RouteProps<'Attendance'>): Reac
           }
           sections={[{ key: 'subjects', items }]}
           renderItem={({ subject, counts }) => (
-            <SubjectCard
-              subject={subject}
-              counts={counts}
-              records={records}
-              onPress={() => navigation.navigate('Subject', { subjectId: subject.id })}
-            />
+            <SubjectListItem subject={subject} counts={counts} records={records} />
           )}
           emptyState={
             <EmptyState
               icon="school"
-              title="No subjects yet"
+              title={subjectCount > 0 ? 'All subjects are archived' : 'No subjects yet'}
               message="Add a subject to mark your classes and see how many you can skip."
               action={{ label: 'Add a subject', onPress: openSubjectForm }}
             />

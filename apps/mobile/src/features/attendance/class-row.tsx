@@ -1,6 +1,7 @@
 import { MARK_STATUSES, type MarkStatus, type TimetabledClass } from '@all-one/domain/attendance';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { useToday } from '../../services';
 import {
   Column,
@@ -19,8 +20,19 @@ import { useMarkActions } from './use-mark-actions';
 
 const MIN_TITLE_WIDTH = 112;
 const FUTURE_STATUSES: readonly MarkStatus[] = ['cancelled'];
+// On a button, "Cancelled" reads as the state of the class and "Cancel" as dismissing the row.
+const BUTTON_LABELS: Record<MarkStatus, string> = { ...STATUS_LABELS, cancelled: 'No class' };
 
-export function ClassRow({ timetabledClass }: { timetabledClass: TimetabledClass }): ReactNode {
+interface ClassRowProps {
+  timetabledClass: TimetabledClass;
+}
+
+// A tap rebuilds every class, but an unchanged mark keeps its identity.
+function arePropsEqual(previous: ClassRowProps, next: ClassRowProps): boolean {
+  return shallow(previous.timetabledClass, next.timetabledClass);
+}
+
+export const ClassRow = memo(function ClassRow({ timetabledClass }: ClassRowProps): ReactNode {
   const { subjectName, date, startTime, mark } = timetabledClass;
   const formatter = useFormatter();
   const palette = usePalette();
@@ -37,14 +49,13 @@ export function ClassRow({ timetabledClass }: { timetabledClass: TimetabledClass
   function renderStatusButton(status: MarkStatus): ReactNode {
     const isSelected = mark?.status === status;
     const color = isSelected ? 'onAccent' : 'accent';
-    // An unselected "Cancelled" would read as the state of the class.
-    const label = status === 'cancelled' && !isSelected ? 'Cancel' : STATUS_LABELS[status];
+    const label = BUTTON_LABELS[status];
     return (
       <Touchable
         key={status}
         role="radio"
         aria-checked={isSelected}
-        accessibilityLabel={`${STATUS_LABELS[status]}, ${classDescription}`}
+        accessibilityLabel={`${label}, ${classDescription}`}
         onPress={() => selectStatus(status)}
         style={[
           styles.button,
@@ -72,7 +83,7 @@ export function ClassRow({ timetabledClass }: { timetabledClass: TimetabledClass
       </Row>
     </Row>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   row: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.sm },

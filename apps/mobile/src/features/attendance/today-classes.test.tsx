@@ -64,7 +64,7 @@ describe('marking a timetabled class', () => {
     const { user } = await renderTimetable({ weekday: TODAY_WEEKDAY });
     await user.press(getRadio(/^Absent/));
 
-    await user.press(getRadio(/^Cancelled/));
+    await user.press(getRadio(/^No class/));
 
     expect(screen.getByText('No classes yet')).toBeOnTheScreen();
   });
@@ -165,7 +165,7 @@ describe('skip forecast', () => {
     const { user } = await renderTimetable({ weekday: TOMORROW_WEEKDAY });
     await user.press(getButton('Timetable'));
 
-    await user.press(getRadio('Cancelled, Physics, Tomorrow at 09:00'));
+    await user.press(getRadio('No class, Physics, Tomorrow at 09:00'));
 
     await user.press(getButton('Back'));
     expect(screen.getByText('No classes to skip')).toBeOnTheScreen();
