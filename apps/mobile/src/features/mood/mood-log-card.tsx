@@ -1,7 +1,7 @@
 import type { LocalDate } from '@all-one/domain/dates';
 import type { Mood } from '@all-one/domain/mood';
 import { noteSchema, toOptionalText } from '@all-one/domain/validation';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { object } from 'yup';
 import { useRecords, useToday } from '../../services';
@@ -34,9 +34,18 @@ export function MoodLogCard({ date }: { date: LocalDate }): ReactNode {
   const latestEntry = loggedEntry ?? entries?.at(-1);
 
   const form = useValidatedForm(noteFormSchema, { note: '' });
-  const { isDirty: hasUnsavedNote, isValid } = form.formState;
+  const { isDirty, isValid } = form.formState;
+  // Undo removes the entry, which leaves its note in the field only.
+  const hasUnsavedNote = isDirty || (!loggedEntry && form.getValues('note') !== '');
   const submitNote = useSubmitHandler({ form, onSave: saveNote }, () => Keyboard.dismiss());
   useDiscardGuard(hasUnsavedNote);
+
+  // The logged entry and its saved note belong to one date. An unsaved note carries over to the next.
+  const resetLoggedEntry = useEffectEvent(() => {
+    setLoggedEntryId(null);
+    if (!isDirty) form.reset({ note: '' });
+  });
+  useEffect(() => () => resetLoggedEntry(), [date]);
 
   async function logMoodWithNote(mood: Mood): Promise<void> {
     if (hasUnsavedNote && !isValid) return;

@@ -2,7 +2,7 @@ import { addDays } from '@all-one/domain/dates';
 import { buildSetWrite } from '@all-one/sync/store';
 import { screen } from '@testing-library/react-native';
 import { getButton } from '../../../test/interactions';
-import { renderApp, runAndFlush } from '../../../test/render-app';
+import { advanceTime, renderApp, runAndFlush } from '../../../test/render-app';
 
 function buildEntry(date, mood, fields = {}) {
   const loggedAt = new Date(`${date}T09:30`).toISOString();
@@ -67,6 +67,36 @@ describe('logging', () => {
       'Sunny',
       undefined,
     ]);
+  });
+
+  it('saves the note of an undone entry with the next mood', async () => {
+    const { user, queryRecords } = await renderMood();
+    await user.type(screen.getByLabelText('Note'), 'Sunny');
+    await user.press(getFace('Sad'));
+    await user.press(getButton('Undo'));
+
+    await user.press(getFace('Great'));
+
+    expect(await queryRecords('moodEntries')).toMatchObject([{ mood: 'great', note: 'Sunny' }]);
+  });
+
+  it('clears a saved note from the field when another day is chosen', async () => {
+    const { user } = await renderMood();
+    await user.type(screen.getByLabelText('Note'), 'Sunny');
+    await user.press(getFace('Great'));
+
+    await user.press(getButton('Tue, Jan 12: nothing logged'));
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+  });
+
+  it('keeps an unsaved note in the field when another day is chosen', async () => {
+    const { user } = await renderMood();
+    await user.type(screen.getByLabelText('Note'), 'Sunny');
+
+    await user.press(getButton('Tue, Jan 12: nothing logged'));
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Sunny');
   });
 
   it('logs for a past day chosen in the calendar', async () => {
@@ -192,9 +222,21 @@ describe('history', () => {
     await user.press(getButton('Search notes'));
 
     await user.type(screen.getByLabelText('Search notes'), 'cafe');
+    await advanceTime(250);
 
     expect(screen.getByText('At the Café')).toBeOnTheScreen();
     expect(screen.queryByText('Rain')).toBeNull();
+  });
+
+  it('runs one search query for a typed word', async () => {
+    const { user, getSession } = await renderMood();
+    await user.press(getButton('Search notes'));
+    const subscribe = jest.spyOn(getSession().dataStore, 'subscribe');
+
+    await user.type(screen.getByLabelText('Search notes'), 'cafe');
+    await advanceTime(250);
+
+    expect(subscribe).toHaveBeenCalledTimes(1);
   });
 
   it("changes an entry's mood", async () => {

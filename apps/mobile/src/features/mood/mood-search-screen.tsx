@@ -8,15 +8,17 @@ import {
   TextInput,
   useFormatter,
 } from '../../ui';
+import { useDebouncedText } from '../../ui/forms/use-debounced-text';
 import { MoodEntryRow } from './mood-entry-row';
 import { useMoodTags } from './use-mood';
 
 export function MoodSearchScreen(): ReactNode {
   const formatter = useFormatter();
   const tags = useMoodTags();
-  const [searchText, setSearchText] = useState('');
+  const [inputText, setInputText] = useState('');
+  const searchText = useDebouncedText(inputText.trim());
   const { records: entries, loadNextPage } = usePagedRecords('moodEntries', {
-    search: { field: 'note', text: searchText.trim() },
+    search: { field: 'note', text: searchText },
     order: 'descending',
   });
 
@@ -31,8 +33,8 @@ export function MoodSearchScreen(): ReactNode {
             placeholder="Search your notes"
             returnKeyType="search"
             autoFocus
-            value={searchText}
-            onChangeText={setSearchText}
+            value={inputText}
+            onChangeText={setInputText}
           />
         }
         sections={entries && buildDateSections(entries, formatter)}
