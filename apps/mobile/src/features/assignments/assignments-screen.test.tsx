@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { getButton } from '../../../test/interactions';
 import { advanceTime } from '../../../test/render-app';
 import { buildAssignment, buildSubject, renderOffline } from '../../../test/student-fixtures';
@@ -64,6 +64,12 @@ it('moves an assignment due today to Overdue at midnight', async () => {
   await advanceTime(3 * 60_000);
 
   expect(getTab('Overdue 1')).toBeOnTheScreen();
+});
+
+it('shows the overdue count as a badge on its tab', async () => {
+  await renderOffline('Assignments', [buildAssignment({ dueDate: '2027-01-13' })]);
+
+  expect(within(getTab('Overdue 1')).getByText('1')).toBeOnTheScreen();
 });
 
 it('saves a trimmed title and the selected subject', async () => {

@@ -8,6 +8,7 @@ import {
   SectionedList,
   SegmentedControl,
   useFormatter,
+  type SegmentOption,
 } from '../../ui';
 import { AssignmentRow } from './assignment-row';
 import { CompletionCard } from './completion-card';
@@ -54,10 +55,12 @@ function AssignmentList({
   const { formatNumber } = useFormatter();
   const [status, setStatus] = useState<AssignmentStatus>('pending');
   const { sections, loadNextPage } = useAssignmentSections(status, overview.unfinishedAssignments);
-  const statusOptions = ASSIGNMENT_STATUSES.map((value) => ({
-    value,
-    label: `${STATUS_LABELS[value]} ${formatNumber(overview.counts[value])}`,
-  }));
+  const statusOptions = ASSIGNMENT_STATUSES.map((value): SegmentOption<AssignmentStatus> => {
+    const count = overview.counts[value];
+    return value === 'overdue' && count > 0
+      ? { value, label: STATUS_LABELS[value], badgeText: formatNumber(count) }
+      : { value, label: `${STATUS_LABELS[value]} ${formatNumber(count)}` };
+  });
 
   return (
     <SectionedList
