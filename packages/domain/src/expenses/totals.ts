@@ -62,7 +62,7 @@ export function listCategoryTotals(
     .sort((a, b) => b.amountMinor - a.amountMinor);
 }
 
-export function listDailyTotals(
+export function listDailySpending(
   expenses: readonly Expense[],
   range: DateRange,
   currency: CurrencyCode,
@@ -81,7 +81,7 @@ export function getTrailingMonthsRange(date: LocalDate, monthCount: number): Dat
 }
 
 /** One total per month of `range`, dated on its first day. `range` must start on the first day of a month. */
-export function listMonthlyTotals(
+export function listMonthlySpending(
   expenses: readonly Expense[],
   range: DateRange,
   currency: CurrencyCode,

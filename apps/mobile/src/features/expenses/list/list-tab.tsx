@@ -2,7 +2,7 @@ import type { Period } from '@all-one/domain/dates';
 import {
   calculateBudgetPace,
   calculateDailyAverage,
-  listDailyTotals,
+  listDailySpending,
   sumExpenses,
   type BudgetUsage,
   type Expense,
@@ -99,7 +99,7 @@ function PeriodChart({
           </StatRow>
           <DailyBarChart
             accessibilityLabel="Spending per day"
-            days={listDailyTotals(expenses, period, currency).map(({ date, amountMinor }) => ({
+            days={listDailySpending(expenses, period, currency).map(({ date, amountMinor }) => ({
               date,
               value: amountMinor,
             }))}
