@@ -4,7 +4,7 @@ import {
   calculateDailyAverage,
   getTrailingMonthsRange,
   listCategoryTotals,
-  listMonthlySpending,
+  listMonthlyTotals,
   listSpentCurrencies,
 } from './totals';
 
@@ -42,7 +42,7 @@ it('totals each month across a year end, empty months included', () => {
     { date: '2027-01-01', amountMinor: 200, currency: 'USD' },
   ];
 
-  expect(listMonthlySpending(expenses, getTrailingMonthsRange('2027-01-31', 3), 'USD')).toEqual([
+  expect(listMonthlyTotals(expenses, getTrailingMonthsRange('2027-01-31', 3), 'USD')).toEqual([
     { date: '2026-11-01', amountMinor: 0 },
     { date: '2026-12-01', amountMinor: 100 },
     { date: '2027-01-01', amountMinor: 200 },

@@ -81,7 +81,7 @@ export function getTrailingMonthsRange(date: LocalDate, monthCount: number): Dat
 }
 
 /** One total per month of `range`, dated on its first day. `range` must start on the first day of a month. */
-export function listMonthlySpending(
+export function listMonthlyTotals(
   expenses: readonly Expense[],
   range: DateRange,
   currency: CurrencyCode,

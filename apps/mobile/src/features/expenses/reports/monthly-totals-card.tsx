@@ -2,7 +2,7 @@ import type { LocalDate } from '@all-one/domain/dates';
 import {
   findBudget,
   getTrailingMonthsRange,
-  listMonthlySpending,
+  listMonthlyTotals,
   type Budget,
 } from '@all-one/domain/expenses';
 import { toMajorUnits, type CurrencyCode } from '@all-one/domain/money';
@@ -27,7 +27,7 @@ export function MonthlyTotalsCard({
   const expenses = useRecords('expenses', { dateRange: range, where: { currency } });
   if (!expenses?.length) return null;
 
-  const bars = listMonthlySpending(expenses, range, currency).map(
+  const bars = listMonthlyTotals(expenses, range, currency).map(
     ({ date, amountMinor }): ChartBar => {
       const budget = findBudget(budgets, date);
       return {
