@@ -14,7 +14,8 @@ export interface ApiRequest {
 export type ApiResponse =
   | { kind: 'success'; body: unknown }
   | { kind: 'http_error'; status: number; code: unknown; retryAfterSeconds: number }
-  | { kind: 'network_error'; cause: unknown };
+  | { kind: 'network_error'; cause: unknown }
+  | { kind: 'timeout' };
 
 export interface ApiClient {
   sendRequest(request: ApiRequest): Promise<ApiResponse>;
@@ -29,14 +30,22 @@ function parseBody(text: string): unknown {
   }
 }
 
-function toApiResponse(response: Response, body: unknown): ApiResponse {
-  if (response.ok) return { kind: 'success', body };
+async function readResponse(response: Response): Promise<ApiResponse> {
+  const text = await response.text();
+  const body = parseBody(text);
+  if (response.ok && (text === '' || isJsonObject(body))) return { kind: 'success', body };
   return {
     kind: 'http_error',
     status: response.status,
     code: isJsonObject(body) && isJsonObject(body.error) ? body.error.code : undefined,
     retryAfterSeconds: Number(response.headers.get('retry-after')) || 0,
   };
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('the request was aborted'))),
+  );
 }
 
 export function createApiClient(baseUrl: string, fetch: FetchFunction): ApiClient {
@@ -48,7 +57,7 @@ export function createApiClient(baseUrl: string, fetch: FetchFunction): ApiClien
       if (signal?.aborted) abortRequest();
       signal?.addEventListener('abort', abortRequest);
       try {
-        const response = await fetch(baseUrl.replace(/\/+$/, '') + path, {
+        const responsePromise = fetch(baseUrl.replace(/\/+$/, '') + path, {
           method,
           headers: {
             ...(token && { authorization: `Bearer ${token}` }),
@@ -57,9 +66,14 @@ export function createApiClient(baseUrl: string, fetch: FetchFunction): ApiClien
           body: body && JSON.stringify(body),
           signal: controller.signal,
         });
-        return toApiResponse(response, parseBody(await response.text()));
+        // With Expo's fetch on Android, `text()` never settles after an abort or a lost connection.
+        return await Promise.race([
+          responsePromise.then(readResponse),
+          rejectOnAbort(controller.signal),
+        ]);
       } catch (cause) {
-        return { kind: 'network_error', cause };
+        const isTimeout = controller.signal.aborted && !signal?.aborted;
+        return isTimeout ? { kind: 'timeout' } : { kind: 'network_error', cause };
       } finally {
         clearTimeout(timeoutId);
         signal?.removeEventListener('abort', abortRequest);

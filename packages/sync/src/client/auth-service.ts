@@ -22,7 +22,7 @@ export interface AuthService {
 }
 
 function toAuthFailure(response: Exclude<ApiResponse, { kind: 'success' }>): AuthFailure {
-  if (response.kind === 'network_error') return { status: 'network_error' };
+  if (response.kind !== 'http_error') return { status: 'network_error' };
   const { status, code, retryAfterSeconds } = response;
   if (status === 429) return { status: 'rate_limited', retryAfterSeconds };
   if (code === 'invalid_code' || code === 'mail_unavailable' || code === 'unauthorized')

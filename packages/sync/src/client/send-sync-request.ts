@@ -10,6 +10,7 @@ export type RequestFailure =
 export type SyncRequestResult =
   | { status: 'success'; response: SyncResponse }
   | { status: 'cursor_invalid' }
+  | { status: 'timeout' }
   | { status: 'failure'; failure: RequestFailure };
 
 export interface SyncCredentials {
@@ -46,7 +47,7 @@ function isResponseTo(body: unknown, { mutations }: SyncRequest): body is SyncRe
   );
 }
 
-function classifyFailure(response: ApiResponse): RequestFailure {
+function classifyFailure(response: Exclude<ApiResponse, { kind: 'timeout' }>): RequestFailure {
   if (response.kind === 'network_error') return 'network_error';
   if (response.kind === 'success') return 'request_refused';
   if (response.status === 401) return 'unauthorized';
@@ -69,6 +70,7 @@ export async function sendSyncRequest(
     timeoutMs: SYNC_TIMEOUT_MS,
     signal,
   });
+  if (response.kind === 'timeout') return { status: 'timeout' };
   if (response.kind === 'success' && isResponseTo(response.body, request))
     return { status: 'success', response: response.body };
   if (response.kind === 'http_error' && response.code === 'cursor_invalid')

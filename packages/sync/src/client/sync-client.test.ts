@@ -31,6 +31,17 @@ function queueMoodEntries(entryCount, fields = {}) {
   );
 }
 
+/** Returns an array that receives each `currentValue` that a subscriber sees. */
+function collectGoalValues() {
+  const values = [];
+  database.dataStore.subscribe(
+    'goals',
+    {},
+    { onChange: ([goal]) => values.push(goal.currentValue), onError: expect.fail },
+  );
+  return values;
+}
+
 beforeEach(async () => {
   vi.useFakeTimers();
   apiClient = new FakeApiClient();
@@ -102,14 +113,23 @@ describe('SyncClient', () => {
     expect(client.status.getState()).toMatchObject({ isSyncing: false, failure: 'network_error' });
   });
 
+  it('halves the batch after each timeout and doubles it after each success', async () => {
+    await queueMoodEntries(400);
+    apiClient.forcedResponse = { kind: 'timeout' };
+    await syncClient.syncNow();
+    await syncClient.syncNow();
+    apiClient.forcedResponse = null;
+
+    await syncClient.syncNow();
+
+    expect(apiClient.requests.map(({ body }) => body.mutations.length)).toEqual([
+      400, 200, 100, 200, 100,
+    ]);
+  });
+
   it('never shows the older server value of a record written during a request', async () => {
     await database.dataStore.set('goals', 'a', buildGoal({ currentValue: 0 }));
-    const values = [];
-    database.dataStore.subscribe(
-      'goals',
-      {},
-      { onChange: ([goal]) => values.push(goal.currentValue), onError: expect.fail },
-    );
+    const values = collectGoalValues();
 
     await Promise.all([
       syncClient.syncNow(),
@@ -135,6 +155,52 @@ describe('SyncClient', () => {
       rejectionCount: 1,
       lastRejectionCode: 'invalid_record',
     });
+  });
+});
+
+describe('a prefetched page', () => {
+  const FIRST_PAGE = {
+    kind: 'success',
+    body: { results: [], records: [], cursor: '0', hasMore: true },
+  };
+
+  /** Answers the next request with `FIRST_PAGE`, and delays the response after it by one second. */
+  function delaySecondPage() {
+    const sendRequest = apiClient.sendRequest.bind(apiClient);
+    vi.spyOn(apiClient, 'sendRequest')
+      .mockResolvedValueOnce(FIRST_PAGE)
+      .mockImplementationOnce(
+        (request) => new Promise((resolve) => setTimeout(resolve, 1000, sendRequest(request))),
+      );
+  }
+
+  it('does not overwrite a record that was written while it was in flight', async () => {
+    await database.dataStore.set('goals', 'a', buildGoal({ currentValue: 0 }));
+    await syncClient.syncNow();
+    const values = collectGoalValues();
+    delaySecondPage();
+    void syncClient.syncNow();
+    await vi.advanceTimersByTimeAsync(0);
+
+    await database.dataStore.increment('goals', 'a', 'currentValue', 5);
+    await vi.advanceTimersByTimeAsync(1000);
+
+    expect(values).toEqual([0, 5]);
+  });
+
+  it('stays the only request in flight when the page before it cannot be stored', async () => {
+    const client = createSyncClient({ reportError: vi.fn() });
+    vi.spyOn(database.syncStorage, 'applyResponse').mockRejectedValueOnce(
+      new Error('database or disk is full'),
+    );
+    delaySecondPage();
+    void client.syncNow();
+    await vi.advanceTimersByTimeAsync(0);
+
+    void client.syncNow();
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(apiClient.sendRequest).toHaveBeenCalledTimes(2);
   });
 });
 

@@ -1,5 +1,6 @@
 import { SCHEMA_VERSION } from '@all-one/domain/collections';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { MAX_BATCH_MUTATION_COUNT, type SyncResponse } from '../protocol';
 import type { LocalDatabase, PendingBatch } from '../sqlite';
 import type { ApiClient } from './api-client';
 import {
@@ -44,6 +45,11 @@ export class SyncClient {
   private activeRun: Promise<void> = Promise.resolve();
   private isRequestNeeded = false;
   private prefetchedPage: SentBatch | null = null;
+  /**
+   * Halved after a timeout and doubled after a success. A response holds every mutated record, so
+   * 500 small updates can return 8 MiB, which would time out on each retry over a slow link.
+   */
+  private maxMutationCount = MAX_BATCH_MUTATION_COUNT;
 
   constructor(private readonly options: SyncClientOptions) {
     this.credentials = options.credentials;
@@ -78,7 +84,9 @@ export class SyncClient {
         this.isRequestNeeded = false;
         const sentBatch =
           this.prefetchedPage ??
-          this.sendBatch(await this.options.database.syncStorage.readPendingBatch());
+          this.sendBatch(
+            await this.options.database.syncStorage.readPendingBatch(this.maxMutationCount),
+          );
         this.prefetchedPage = null;
         const failure = await this.receiveResponse(sentBatch);
         this.status.setState({ failure });
@@ -112,25 +120,40 @@ export class SyncClient {
     batch,
     resultPromise,
   }: SentBatch): Promise<RequestFailure | null> {
-    const { syncStorage, queueState } = this.options.database;
     const result = await resultPromise;
     if (result.status === 'failure') return result.failure;
+    if (result.status === 'timeout') {
+      this.maxMutationCount = Math.max(1, Math.floor(batch.mutations.length / 2));
+      return 'network_error';
+    }
     if (result.status === 'cursor_invalid') {
       // A null cursor is always valid; another recovery would grow the queue without end.
       if (batch.cursor === null) return 'request_refused';
-      await syncStorage.beginRecovery();
+      await this.options.database.syncStorage.beginRecovery();
       this.isRequestNeeded = true;
       return null;
     }
 
+    this.maxMutationCount = Math.min(MAX_BATCH_MUTATION_COUNT, this.maxMutationCount * 2);
+    await this.storeResponse(batch, result.response);
+    return null;
+  }
+
+  private async storeResponse(batch: PendingBatch, response: SyncResponse): Promise<void> {
+    const { syncStorage, queueState } = this.options.database;
     // With nothing left to push, the next page downloads while this one is stored.
-    const { response } = result;
     const isQueueSent = queueState.getState().pendingMutationCount === batch.mutations.length;
     const nextPage =
       response.hasMore && isQueueSent
         ? this.sendBatch({ cursor: response.cursor, mutations: [], lastSequenceNumber: 0 })
         : null;
-    await syncStorage.applyResponse(batch, response);
+    try {
+      await syncStorage.applyResponse(batch, response);
+    } catch (error) {
+      // The next page is discarded, but a retry must not start while it is in flight.
+      await nextPage?.resultPromise;
+      throw error;
+    }
     this.prefetchedPage = nextPage;
 
     this.status.setState((status) => ({
@@ -138,6 +161,5 @@ export class SyncClient {
     }));
     if (response.hasMore || queueState.getState().pendingMutationCount > 0)
       this.isRequestNeeded = true;
-    return null;
   }
 }

@@ -6,7 +6,6 @@ import {
   countUtf8Bytes,
   formatRecordPath,
   MAX_BATCH_BYTES,
-  MAX_BATCH_MUTATION_COUNT,
   parseRecordPath,
   type Mutation,
   type RejectionCode,
@@ -63,7 +62,7 @@ export class SyncStorage {
   constructor(private readonly options: SyncStorageOptions) {}
 
   /** The cursor and the oldest pending mutations that fit in one request. */
-  readPendingBatch(): Promise<PendingBatch> {
+  readPendingBatch(maxMutationCount: number): Promise<PendingBatch> {
     const { connection, mutex } = this.options;
     return mutex.runExclusive(async () => {
       const { cursor } = await selectSingleRow<{ cursor: string | null }>(
@@ -72,7 +71,7 @@ export class SyncStorage {
       );
       const rows = await connection.selectRows<{ sequence_number: number; mutation: string }>(
         'SELECT sequence_number, mutation FROM pending_mutations ORDER BY sequence_number LIMIT ?',
-        [MAX_BATCH_MUTATION_COUNT],
+        [maxMutationCount],
       );
       const batch: PendingBatch = { cursor, mutations: [], lastSequenceNumber: 0 };
       let byteCount = 0;
