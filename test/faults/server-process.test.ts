@@ -1,5 +1,7 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createApiClient, createAuthService } from '@all-one/sync/client';
 import { buildIncrementWrite, buildSetWrite } from '@all-one/sync/store';
@@ -171,15 +173,54 @@ it('answers the request in flight, then exits with 0, on SIGTERM', async () => {
   expect(await exitPromise).toBe(0);
 });
 
-it('exits with 1 and names a missing setting', () => {
-  const { status, stderr } = spawnSync('npm', ['start', '--silent'], {
-    env: { ...process.env, AUTH_SECRET: undefined },
-    encoding: 'utf8',
+describe('a failed start', () => {
+  async function findClosedPort() {
+    const listener = createServer().listen(0, '127.0.0.1');
+    await once(listener, 'listening');
+    const { port } = listener.address();
+    await once(listener.close(), 'close');
+    return port;
+  }
+
+  function runStartScript(settings) {
+    const { status, stderr } = spawnSync('npm', ['start', '--silent'], {
+      env: {
+        ...process.env,
+        DATABASE_URL: database.url,
+        SMTP_URL: smtpListener.url,
+        MAIL_FROM: 'tracker@example.com',
+        AUTH_SECRET: 'x'.repeat(32),
+        ...settings,
+      },
+      encoding: 'utf8',
+    });
+    return { status, stderr: stderr.trim() };
+  }
+
+  it('names a missing setting', () => {
+    expect(runStartScript({ AUTH_SECRET: undefined })).toEqual({
+      status: 1,
+      stderr: 'AUTH_SECRET is required',
+    });
   });
 
-  expect({ status, stderr }).toEqual({
-    status: 1,
-    stderr: expect.stringContaining('AUTH_SECRET is required'),
+  it('names the address at which PostgreSQL does not answer', async () => {
+    const address = `127.0.0.1:${await findClosedPort()}`;
+
+    expect(runStartScript({ DATABASE_URL: `postgres://user:secret@${address}/tracker` })).toEqual({
+      status: 1,
+      stderr: `Cannot start the server: migrating the database at DATABASE_URL failed: connect ECONNREFUSED ${address}`,
+    });
+  });
+
+  it('does not print the password of a malformed SMTP_URL', () => {
+    const malformedUrl = smtpListener.url.replace('//', '//user:sec/ret@');
+
+    expect(runStartScript({ SMTP_URL: malformedUrl })).toEqual({
+      status: 1,
+      stderr:
+        'Cannot start the server: SMTP_URL must be a URL with a percent-encoded user and password',
+    });
   });
 });
 

@@ -15,6 +15,8 @@ export function createSmtpMailer(
   from: string,
   timeoutMs: number = DELIVERY_TIMEOUT_MS,
 ): Mailer {
+  if (!URL.canParse(smtpUrl))
+    throw new Error('SMTP_URL must be a URL with a percent-encoded user and password');
   // nodemailer reads these from the URL. Each covers one step and closes the socket; the race below covers the total.
   const url = new URL(smtpUrl);
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout'])
