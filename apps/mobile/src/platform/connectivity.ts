@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export function createConnectionStore(): StoreApi<boolean> {
@@ -7,5 +8,9 @@ export function createConnectionStore(): StoreApi<boolean> {
   const isConnected = createStore<boolean>(() => true);
   // isConnected is null while the state is unknown.
   NetInfo.addEventListener((state) => isConnected.setState(state.isConnected !== false));
+  // iOS sends no event for a change in the background.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void NetInfo.refresh();
+  });
   return isConnected;
 }

@@ -13,5 +13,13 @@ export const databaseFiles: DatabaseFiles = {
       close: () => database.closeAsync(),
     };
   },
-  deleteDatabase: (fileName) => deleteDatabaseAsync(fileName),
+  async deleteDatabase(fileName) {
+    await deleteDatabaseAsync(fileName);
+    // SQLite keeps its write-ahead log when the checkpoint on close fails, as on a full disk.
+    // These files are otherwise absent, and deleting them rejects.
+    await Promise.allSettled([
+      deleteDatabaseAsync(`${fileName}-wal`),
+      deleteDatabaseAsync(`${fileName}-shm`),
+    ]);
+  },
 };

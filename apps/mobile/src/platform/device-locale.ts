@@ -1,6 +1,7 @@
 import { isCurrencyCode } from '@all-one/domain/money';
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { DeviceLocale } from '../services/device-services';
 
 function readDeviceLocale(): DeviceLocale {
@@ -18,6 +19,9 @@ function readDeviceLocale(): DeviceLocale {
 /** Android does not restart the app when its regional settings change, so they are read on each foreground. */
 export function createDeviceLocaleStore(isForeground: StoreApi<boolean>): StoreApi<DeviceLocale> {
   const deviceLocale = createStore<DeviceLocale>(readDeviceLocale);
-  isForeground.subscribe(() => deviceLocale.setState(readDeviceLocale()));
+  isForeground.subscribe(() => {
+    const currentLocale = readDeviceLocale();
+    if (!shallow(currentLocale, deviceLocale.getState())) deviceLocale.setState(currentLocale);
+  });
   return deviceLocale;
 }

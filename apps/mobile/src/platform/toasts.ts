@@ -1,12 +1,12 @@
 import { toast } from 'burnt';
-import { Platform } from 'react-native';
+import { Platform, ToastAndroid } from 'react-native';
 import type { Toasts } from '../services/device-services';
 
 export const toasts: Toasts = {
   showToast({ kind, title, message }) {
-    // burnt drops `message` on Android.
+    // On Android, burnt drops `message` and never requests the long duration.
     if (Platform.OS === 'android' && message)
-      toast({ preset: kind, title: `${title}. ${message}.` });
+      ToastAndroid.show(`${title}. ${message}.`, ToastAndroid.LONG);
     else toast({ preset: kind, title, message });
   },
 };

@@ -44,7 +44,7 @@ export function createSessionManager(
   }
 
   async function deleteLocalData({ credentials, session }: ActiveAccount): Promise<void> {
-    await session.close();
+    await session.close().catch(reportError);
     await databaseFiles.deleteDatabase(getDatabaseFileName(credentials.uid));
   }
 
@@ -86,7 +86,7 @@ export function createSessionManager(
       throw error;
     }
     setActiveAccount({ credentials, session });
-    if (previousAccount) await deleteLocalData(previousAccount);
+    if (previousAccount) await deleteLocalData(previousAccount).catch(reportError);
   }
 
   async function signOut(): Promise<void> {
