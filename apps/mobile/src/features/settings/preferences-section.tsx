@@ -66,7 +66,7 @@ export function PreferencesSection({ disabled }: { disabled: boolean }): ReactNo
         <OptionRow
           icon="weather-night"
           title="Day starts at"
-          subtitle="Entries before this count for the day before. Steps keep midnight."
+          subtitle="Earlier entries count for the day before (not steps)"
           options={dayStartOptions}
           value={profile.dayStartHour}
           onChange={(dayStartHour) => updateProfile({ dayStartHour })}

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useProfile } from '../../services';
 import { LineChart, useFormatter } from '../../ui';
 
-const LABEL_POSITIONS = [0.25, 0.5, 0.75];
+const LABEL_MINUTES_SINCE_DAY_START = [4 * 60, 12 * 60, 20 * 60];
 
 interface WaterDayChartProps {
   date: LocalDate;
@@ -38,9 +38,9 @@ export function WaterDayChart({ date, entries, settings }: WaterDayChartProps): 
         description: `${formatQuantity(volume, unit)} by ${formatMinutes(minutesSinceDayStart)}`,
       }))}
       goalPoints={[0, 1].map((position) => ({ position, value: goalVolume }))}
-      xLabels={LABEL_POSITIONS.map((position) => ({
-        position,
-        text: formatMinutes(position * MINUTES_PER_DAY),
+      xLabels={LABEL_MINUTES_SINCE_DAY_START.map((minutes) => ({
+        position: minutes / MINUTES_PER_DAY,
+        text: formatMinutes(minutes),
       }))}
     />
   );
