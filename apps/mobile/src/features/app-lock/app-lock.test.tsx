@@ -1,13 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Keyboard } from 'react-native';
 import { TimePickerModal } from 'react-native-paper-dates';
 import { getButton } from '../../../test/interactions';
 import {
   buildRemindedHabit,
   renderWithReminders,
+  restartHeadless,
   waitForRefresh,
 } from '../../../test/reminder-fixtures';
 import { advanceTime, runAndFlush } from '../../../test/render-app';
 import { getSwitch, setSwitch } from '../../../test/switches';
+import { App } from '../../app';
 import { REST_TIMER } from '../workouts/rest-timer/use-rest-timer';
 
 const LATER_TIME = '2027-01-14T15:00';
@@ -92,6 +95,45 @@ describe('locking', () => {
     await runAndFlush(() => device.links.emitUrl('allone://water'));
 
     expect(screen.getByRole('heading')).toHaveTextContent('The app is locked');
+  });
+
+  it('shows the screen of the link that started the app once it is unlocked', async () => {
+    const { user, device, restartApp } = await renderWithLock('failed');
+    device.links.initialUrl = 'allone://expenses/add';
+    await restartApp();
+    device.deviceLock.promptResult = 'success';
+
+    await user.press(getButton('Unlock'));
+
+    expect(screen.getByRole('heading', { name: 'Add expense' })).toBeOnTheScreen();
+  });
+
+  it('shows the tracker of the notification that started the app once it is unlocked', async () => {
+    const app = await renderWithLock('failed');
+    const { user, device, notification } = app;
+    device.links.initialUrl = null;
+    const { services } = await restartHeadless(app);
+    await device.notifications.emitResponse(notification, null);
+    device.isForeground.setState(true);
+    render(<App services={services} />);
+    await runAndFlush();
+    device.deviceLock.promptResult = 'success';
+
+    await user.press(getButton('Unlock'));
+
+    expect(screen.getByRole('heading', { name: 'Habits' })).toBeOnTheScreen();
+  });
+
+  it('dismisses a keyboard that opens while locked', async () => {
+    const { resumeAppAt } = await renderWithLock('failed');
+    await resumeAppAt(LATER_TIME);
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await runAndFlush(() =>
+      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }),
+    );
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it('hides an open picker, which is a native modal', async () => {

@@ -47,11 +47,16 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
   // The keyboard and the back button would otherwise operate the covered screen.
   useEffect(() => {
     Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    // A link can open a form under the lock, and its first field takes the focus.
+    const keyboardSubscription = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
       BackHandler.exitApp();
       return true;
     });
-    return () => subscription.remove();
+    return () => {
+      keyboardSubscription.remove();
+      backSubscription.remove();
+    };
   }, []);
 
   return (
