@@ -49,3 +49,6 @@ export interface ImportPreview {
   /** What was guessed, shortened or omitted in the rows that were not skipped. */
   warnings: string[];
 }
+
+/** Yields the fraction that is done after each batch of rows, so that the caller can render in between. */
+export type ParseSteps<Result = void> = Generator<number, Result, void>;

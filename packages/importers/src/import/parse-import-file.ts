@@ -8,7 +8,7 @@ import { assertFileSize } from './files/file-limits';
 import { findTable } from './files/table';
 import { extractZip, isZip } from './files/zip';
 import { ImportError } from './import-error';
-import type { ImportContext, ImportPreview, ImportSource } from './import-types';
+import type { ImportContext, ImportPreview, ImportSource, ParseSteps } from './import-types';
 import { isLoopCsv, isLoopExport, parseLoop } from './loop/parse-loop';
 import { PreviewBuilder } from './preview-builder';
 import { HEVY_FORMAT, parseHevy } from './workouts/parse-hevy';
@@ -28,11 +28,11 @@ const UNSUPPORTED_CONTENT: readonly [RegExp, string][] = [
   [/\0/, 'This file isn’t text that the app can read. Save it as “CSV UTF-8” and try again.'],
 ];
 
-function parseCsv(rows: readonly Row[], builder: PreviewBuilder): ImportSource {
+function* parseCsv(rows: readonly Row[], builder: PreviewBuilder): ParseSteps<ImportSource> {
   for (const { source, format, parseTable } of APP_PARSERS) {
     const table = findTable(rows, format);
     if (!table) continue;
-    parseTable(table, builder);
+    yield* parseTable(table, builder);
     return source;
   }
   if (isLoopCsv(rows))
@@ -42,24 +42,24 @@ function parseCsv(rows: readonly Row[], builder: PreviewBuilder): ImportSource {
     throw new ImportError(
       'This spreadsheet was exported from this app. To bring its entries back, choose a backup file.',
     );
-  parseExpenses(rows, builder);
+  yield* parseExpenses(rows, builder);
   return 'expenses';
 }
 
-function parseTextFile(bytes: Uint8Array, builder: PreviewBuilder): ImportSource {
+function* parseTextFile(bytes: Uint8Array, builder: PreviewBuilder): ParseSteps<ImportSource> {
   const text = ensureString(bytes, { encoding: builder.context.answers.encoding });
   const content = text.trim();
   const [, errorMessage] = UNSUPPORTED_CONTENT.find(([pattern]) => pattern.test(content)) ?? [];
   if (errorMessage) throw new ImportError(errorMessage);
-  if (!/^(\[\s*)?\{/.test(content)) return parseCsv(parseCsvRows(text), builder);
-  parseBackup(content, builder);
+  if (!/^(\[\s*)?\{/.test(content)) return yield* parseCsv(parseCsvRows(text), builder);
+  yield* parseBackup(content, builder);
   return 'backup';
 }
 
-function parseZipFile(bytes: Uint8Array, builder: PreviewBuilder): ImportSource {
+function* parseZipFile(bytes: Uint8Array, builder: PreviewBuilder): ParseSteps<ImportSource> {
   const files = extractZip(bytes);
   if (isLoopExport(files)) {
-    parseLoop(files, builder);
+    yield* parseLoop(files, builder);
     return 'loop';
   }
   if (files.has('[Content_Types].xml') || files.has('mimetype'))
@@ -75,14 +75,19 @@ function parseZipFile(bytes: Uint8Array, builder: PreviewBuilder): ImportSource 
     throw new ImportError(
       'This zip file has no Habits.csv, so it isn’t a Loop export. Unzip it and choose one file.',
     );
-  return parseTextFile(onlyFile, builder);
+  return yield* parseTextFile(onlyFile, builder);
 }
 
 /** Recognizes the source from the content, and parses it. Throws `ImportError` for a file that cannot be imported. */
-export function parseImportFile(bytes: Uint8Array, context: ImportContext): ImportPreview {
+export function* parseImportFileInSteps(
+  bytes: Uint8Array,
+  context: ImportContext,
+): ParseSteps<ImportPreview> {
   assertFileSize(bytes.length);
   const builder = new PreviewBuilder(context);
-  const source = isZip(bytes) ? parseZipFile(bytes, builder) : parseTextFile(bytes, builder);
+  const source = isZip(bytes)
+    ? yield* parseZipFile(bytes, builder)
+    : yield* parseTextFile(bytes, builder);
   const preview = builder.buildPreview(source);
   // While there is a question, another answer may still produce records.
   if (preview.records.length > 0 || preview.questions.length > 0) return preview;
@@ -92,4 +97,12 @@ export function parseImportFile(bytes: Uint8Array, context: ImportContext): Impo
       ? `Nothing in this file can be imported. ${skippedRow.location}: ${skippedRow.reason}.`
       : 'This file has no entries.',
   );
+}
+
+/** Runs every step of `parseImportFileInSteps` at once. */
+export function parseImportFile(bytes: Uint8Array, context: ImportContext): ImportPreview {
+  const steps = parseImportFileInSteps(bytes, context);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }

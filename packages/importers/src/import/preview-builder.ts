@@ -7,8 +7,11 @@ import type {
   ImportSource,
   Question,
   SkippedRow,
+  ParseSteps,
 } from './import-types';
 import type { Row } from './files/csv-rows';
+
+export const BATCH_ROW_COUNT = 1000;
 
 /** Collects the results of one parse. */
 export class PreviewBuilder {
@@ -36,6 +39,21 @@ export class PreviewBuilder {
         const text = row.cells.filter(Boolean).join(', ');
         this.skippedRows.push({ location: row.location, text, reason: error.message });
       }
+    }
+    return results;
+  }
+
+  /** Like `parseRows`, but yields after each `batchSize` rows. */
+  *parseRowsInBatches<Result>(
+    rows: readonly Row[],
+    parseRow: (row: Row, index: number) => Result,
+    batchSize: number = BATCH_ROW_COUNT,
+  ): ParseSteps<Result[]> {
+    const results: Result[] = [];
+    for (let offset = 0; offset < rows.length; offset += batchSize) {
+      if (offset > 0) yield offset / rows.length;
+      const batch = rows.slice(offset, offset + batchSize);
+      results.push(...this.parseRows(batch, (row, index) => parseRow(row, offset + index)));
     }
     return results;
   }

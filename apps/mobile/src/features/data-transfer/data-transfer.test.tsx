@@ -35,6 +35,23 @@ async function renderAfterImport() {
   return app;
 }
 
+it('shows progress while it parses a long file', async () => {
+  const { user, device } = await renderApp({ initialRoute: 'Settings' });
+  device.files.setPickedFile('long.csv', `Date,Amount${'\n2026-03-02,-3.80'.repeat(2000)}`);
+  await user.press(getButton(/^Import, From Loop/));
+  // Only the frame that starts the task arrives, so parsing stops after its first batch.
+  const requestFrameSpy = jest
+    .spyOn(globalThis, 'requestAnimationFrame')
+    .mockImplementationOnce((callback) => callback())
+    .mockReturnValue(0);
+
+  fireEvent.press(getButton('Choose a file'));
+  await runAndFlush();
+  requestFrameSpy.mockRestore();
+
+  expect(screen.getByText('50% done. Keep the app open.')).toBeOnTheScreen();
+});
+
 describe('the preview', () => {
   it('shows the count, the total and the date range', async () => {
     await renderPreview();

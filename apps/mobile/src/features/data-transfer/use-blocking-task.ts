@@ -7,6 +7,8 @@ export type TaskState =
   | { status: 'running'; title: string; progress?: number }
   | { status: 'failed'; title: string; message: string };
 
+export type ProgressListener = (fraction: number) => void;
+
 interface TaskTexts {
   title: string;
   failureTitle: string;
@@ -19,7 +21,7 @@ export interface BlockingTask {
   /** Has no effect while another task runs, and never rejects. */
   runTask: (
     texts: TaskTexts,
-    task: (onProgress: (fraction: number) => void) => Promise<void>,
+    task: (onProgress: ProgressListener) => Promise<void>,
   ) => Promise<void>;
   dismissFailure: () => void;
 }
@@ -31,7 +33,7 @@ function getFailureMessage(error: unknown): string | undefined {
   return undefined;
 }
 
-function waitForNextFrame(): Promise<unknown> {
+export function waitForNextFrame(): Promise<unknown> {
   return new Promise((resolve) => requestAnimationFrame(resolve));
 }
 
@@ -49,7 +51,7 @@ export function useBlockingTask(): BlockingTask {
     isRunningRef.current = true;
     setState({ status: 'running', title });
     try {
-      // Parsing blocks the JavaScript thread, so the dialog must be drawn first.
+      // `task` can block the JavaScript thread, so the dialog must be drawn first.
       await waitForNextFrame();
       await task((progress) => setState({ status: 'running', title, progress }));
       setState(null);

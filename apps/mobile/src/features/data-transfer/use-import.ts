@@ -1,14 +1,15 @@
 import {
   assertFileSize,
-  parseImportFile,
+  parseImportFileInSteps,
   type Answers,
   type ImportPreview,
   type ImportRecord,
+  type ParseSteps,
 } from '@all-one/importers/import';
 import { useState } from 'react';
 import { useDeviceLocale, useProfile, useServices, useSession, useToday } from '../../services';
 import { buildImportWrites, planImport, type ImportPlan } from './import-plan';
-import type { BlockingTask } from './use-blocking-task';
+import { waitForNextFrame, type BlockingTask, type ProgressListener } from './use-blocking-task';
 
 const READ_TEXTS = {
   title: 'Reading the file',
@@ -47,6 +48,19 @@ interface ImportState {
   isImported: boolean;
 }
 
+async function runParseSteps(
+  steps: ParseSteps<ImportPreview>,
+  onProgress: ProgressListener,
+): Promise<ImportPreview> {
+  let step = steps.next();
+  while (!step.done) {
+    onProgress(step.value);
+    await waitForNextFrame();
+    step = steps.next();
+  }
+  return step.value;
+}
+
 export function useImport({ runTask }: BlockingTask): ImportState & ImportActions {
   const { files, createId, haptics, toasts } = useServices();
   const { dataStore } = useSession();
@@ -56,9 +70,13 @@ export function useImport({ runTask }: BlockingTask): ImportState & ImportAction
   const [draft, setDraft] = useState<ImportDraft | null>(null);
   const [isImported, setIsImported] = useState(false);
 
-  async function loadDraft(file: LoadedFile, answers: Answers): Promise<void> {
+  async function loadDraft(
+    file: LoadedFile,
+    answers: Answers,
+    onProgress: ProgressListener,
+  ): Promise<void> {
     const moodTags = await dataStore.queryRecords('moodTags');
-    const preview = parseImportFile(file.bytes, {
+    const steps = parseImportFileInSteps(file.bytes, {
       today,
       locale,
       currency,
@@ -66,6 +84,7 @@ export function useImport({ runTask }: BlockingTask): ImportState & ImportAction
       moodTags,
       answers,
     });
+    const preview = await runParseSteps(steps, onProgress);
     setDraft({ file, answers, preview, plan: await planImport(preview.records, dataStore) });
   }
 
@@ -73,15 +92,20 @@ export function useImport({ runTask }: BlockingTask): ImportState & ImportAction
     draft,
     isImported,
     pickFile: () =>
-      runTask(READ_TEXTS, async () => {
+      runTask(READ_TEXTS, async (onProgress) => {
         const file = await files.pickFile();
         if (!file) return;
         assertFileSize(file.byteCount);
-        await loadDraft({ id: createId(), name: file.name, bytes: await file.readBytes() }, {});
+        await loadDraft(
+          { id: createId(), name: file.name, bytes: await file.readBytes() },
+          {},
+          onProgress,
+        );
       }),
     answerQuestion: (questionId, answer) =>
-      runTask(READ_TEXTS, async () => {
-        if (draft) await loadDraft(draft.file, { ...draft.answers, [questionId]: answer });
+      runTask(READ_TEXTS, async (onProgress) => {
+        if (draft)
+          await loadDraft(draft.file, { ...draft.answers, [questionId]: answer }, onProgress);
       }),
     importRecords: (records) =>
       runTask(WRITE_TEXTS, async (onProgress) => {

@@ -8,8 +8,8 @@ import { recordIdSchema, timestampSchema } from '@all-one/domain/validation';
 import { number, object, string, ValidationError } from 'yup';
 import { BACKUP_FORMAT, BACKUP_VERSION } from '../../export/backup';
 import { ImportError } from '../import-error';
-import type { ImportRecord } from '../import-types';
-import type { PreviewBuilder } from '../preview-builder';
+import type { ImportRecord, ParseSteps } from '../import-types';
+import { BATCH_ROW_COUNT, type PreviewBuilder } from '../preview-builder';
 
 const MAX_EXCERPT_LENGTH = 200;
 const VALIDATE_OPTIONS = { strict: true, disableStackTrace: true };
@@ -31,11 +31,12 @@ function parseJson(text: string): unknown {
   }
 }
 
-function parseCollection(
+function* parseCollection(
   collection: CollectionName,
   values: readonly unknown[],
+  totalRecordCount: number,
   builder: PreviewBuilder,
-): void {
+): ParseSteps {
   const schema = getCollectionDefinition(collection)
     .schema.shape({
       id: recordIdSchema.required(),
@@ -43,7 +44,9 @@ function parseCollection(
       updatedAt: timestampSchema,
     })
     .noUnknown();
-  values.forEach((value, index) => {
+  for (const [index, value] of values.entries()) {
+    if (index > 0 && index % BATCH_ROW_COUNT === 0)
+      yield (builder.records.length + builder.skippedRows.length) / totalRecordCount;
     try {
       const { id, ...data } = schema.validateSync(value, VALIDATE_OPTIONS) as { id: string };
       // TypeScript cannot relate a schema that is chosen at run time to its collection's type.
@@ -56,10 +59,10 @@ function parseCollection(
         reason: error.path ? `Its “${error.path}” is missing or damaged` : 'It is damaged',
       });
     }
-  });
+  }
 }
 
-export function parseBackup(text: string, builder: PreviewBuilder): void {
+export function* parseBackup(text: string, builder: PreviewBuilder): ParseSteps {
   const backup = parseJson(text);
   if (!headerSchema.isValidSync(backup, VALIDATE_OPTIONS))
     throw new ImportError('This JSON file isn’t a backup from this app.');
@@ -70,11 +73,12 @@ export function parseBackup(text: string, builder: PreviewBuilder): void {
   if (!bodySchema.isValidSync(backup, VALIDATE_OPTIONS))
     throw new ImportError('This backup is damaged: its entries are missing.');
 
+  const totalRecordCount = Object.values(backup.collections).flat().length;
   for (const [collection, values] of Object.entries(backup.collections)) {
     if (!isCollectionName(collection) || !Array.isArray(values))
       throw new ImportError(
         `This version of the app can’t read “${collection}” in this backup. Update the app and try again.`,
       );
-    parseCollection(collection, values, builder);
+    yield* parseCollection(collection, values, totalRecordCount, builder);
   }
 }

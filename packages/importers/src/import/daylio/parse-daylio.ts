@@ -3,6 +3,7 @@ import { findTagByName, MAX_TAGS_PER_ENTRY, MOODS, type Mood } from '@all-one/do
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@all-one/domain/validation';
 import type { Table, TableFormat } from '../files/table';
 import { RowError } from '../import-error';
+import type { ParseSteps } from '../import-types';
 import type { PreviewBuilder } from '../preview-builder';
 import { buildImportId, createIdGenerator } from '../record-ids';
 import { createDateParser } from '../values/date-parser';
@@ -52,7 +53,7 @@ function convertToPlainText(note: string): string {
     .trim();
 }
 
-export function parseDaylio(table: Table, builder: PreviewBuilder): void {
+export function* parseDaylio(table: Table, builder: PreviewBuilder): ParseSteps {
   const getDate = table.createCellGetter('full_date');
   const getTime = table.createCellGetter('time');
   const getMood = table.createCellGetter('mood');
@@ -80,7 +81,7 @@ export function parseDaylio(table: Table, builder: PreviewBuilder): void {
     return id;
   }
 
-  builder.parseRows(table.rows, (row) => {
+  yield* builder.parseRowsInBatches(table.rows, (row) => {
     table.assertCellCount(row);
     const date = parseDate(getDate(row));
     const time = parseTime(getTime(row));

@@ -10,10 +10,13 @@ export function isAmountText(text: string): boolean {
   return splitAmountText(text) !== null && !isDateText(text);
 }
 
-function hasOnlyLabels({ cells }: Row): boolean {
+function countFilledCells({ cells }: Row): number {
+  return cells.filter(Boolean).length;
+}
+
+function hasOnlyLabels(row: Row): boolean {
   return (
-    cells.filter(Boolean).length > 1 &&
-    !cells.some((cell) => isDateText(cell) || isAmountText(cell))
+    countFilledCells(row) > 1 && !row.cells.some((cell) => isDateText(cell) || isAmountText(cell))
   );
 }
 
@@ -27,7 +30,10 @@ function isKnownHeader(row: Row): boolean {
 /** Drops the title rows. The columns of a file without a header have empty names. */
 export function findExpenseTable(rows: readonly Row[]): Table {
   const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
-  const knownHeader = sampleRows.find(isKnownHeader);
+  // A summary above the table can have a date and an amount column too, but fewer columns.
+  const [knownHeader] = sampleRows
+    .filter(isKnownHeader)
+    .sort((a, b) => countFilledCells(b) - countFilledCells(a));
   if (knownHeader) return new Table(knownHeader.cells, rows.slice(rows.indexOf(knownHeader) + 1));
 
   const firstDataIndex = sampleRows.findIndex(

@@ -2,20 +2,28 @@ import { getMinorUnitsPerMajor, MAX_AMOUNT_MINOR, type CurrencyCode } from '@all
 import { isRecordId, MAX_NOTE_LENGTH } from '@all-one/domain/validation';
 import { EXPENSE_ID_COLUMN } from '../../export/csv-headers';
 import type { Row } from '../files/csv-rows';
+import type { CellGetter, Table } from '../files/table';
 import { RowError } from '../import-error';
+import type { ParseSteps } from '../import-types';
 import type { PreviewBuilder } from '../preview-builder';
 import { createIdGenerator } from '../record-ids';
 import { createDateParser } from '../values/date-parser';
 import { createNumberParser } from '../values/number-parser';
 import { isNonZeroAmount, splitAmountText } from './amount-text';
 import { createCategoryResolver } from './category-resolver';
+import { findColumnsByName } from './column-names';
 import { findHeaderCurrency, resolveCurrency } from './currency-resolver';
 import { findExpenseTable } from './expense-table';
 import { askColumns, askEncoding } from './layout-questions';
 import { createSpendingAssertion, INCOMING_REASON, type Transaction } from './spending-filter';
 import { suggestColumns, type ColumnMapping } from './suggest-columns';
 
-const UNPAID_STATUS = /^(declined|failed|reverted|cancell?ed)$/i;
+/**
+ * A pending payment can settle with another date or amount, which a later import would add again.
+ * PayPal marks an authorization as "Memo", and Wise marks a currency conversion as "Neutral".
+ */
+const NON_SPENDING_STATUS =
+  /^(declined|denied|failed|reverted|refunded|cancell?ed|pending|(umsatz )?vorgemerkt|memo|neutral)$/i;
 
 function getCell({ cells }: Row, columnIndex: number = -1): string {
   return cells[columnIndex] ?? '';
@@ -48,9 +56,25 @@ function collectTransactions(rows: readonly Row[], mapping: ColumnMapping): Map<
     const amount = splitAmountText(getCell(row, mapping.amount));
     // A row without a date is a total, which must not affect how the signs are read.
     if (isNonZeroAmount(amount) && /\d/.test(getCell(row, mapping.date)))
-      transactionByRow.set(row, { amount, directionLabel: getCell(row, mapping.direction) });
+      transactionByRow.set(row, {
+        amount,
+        directionLabel: getCell(row, mapping.direction),
+        cells: row.cells,
+      });
   }
   return transactionByRow;
+}
+
+/** Wise fills "Merchant" for a card payment and "Payee Name" for a transfer, so an empty cell falls back to an unmapped column. */
+function createPayeeGetter({ columnNames }: Table, mapping: ColumnMapping): CellGetter {
+  if (mapping.payee === undefined) return () => '';
+  const indexes = [
+    mapping.payee,
+    ...findColumnsByName(columnNames, 'payee').filter(
+      (index) => !Object.values(mapping).includes(index),
+    ),
+  ];
+  return (row) => indexes.map((index) => getCell(row, index)).find(Boolean) ?? '';
 }
 
 function toAmountMinor(amountMajor: number, currency: CurrencyCode): number {
@@ -63,7 +87,7 @@ function toAmountMinor(amountMajor: number, currency: CurrencyCode): number {
   return amountMinor;
 }
 
-export function parseExpenses(fileRows: readonly Row[], builder: PreviewBuilder): void {
+export function* parseExpenses(fileRows: readonly Row[], builder: PreviewBuilder): ParseSteps {
   const table = findExpenseTable(fileRows);
   const suggestedMapping = suggestColumns(table, builder);
   const mapping = askColumns(table, suggestedMapping, builder);
@@ -71,7 +95,15 @@ export function parseExpenses(fileRows: readonly Row[], builder: PreviewBuilder)
 
   const continuationsByRow = collectContinuations(table.rows, mapping);
   const rows = [...continuationsByRow.keys()];
-  const transactionByRow = collectTransactions(rows, mapping);
+  const getStatus = table.createCellGetter('status', 'state', 'info');
+  const findNonSpendingStatus = (row: Row): string | undefined =>
+    [getStatus(row), getCell(row, mapping.direction)].find((text) =>
+      NON_SPENDING_STATUS.test(text),
+    );
+  const transactionByRow = collectTransactions(
+    rows.filter((row) => !findNonSpendingStatus(row)),
+    mapping,
+  );
   const transactions = [...transactionByRow.values()];
   const parseDate = createDateParser(
     rows.map((row) => getCell(row, mapping.date)),
@@ -89,15 +121,20 @@ export function parseExpenses(fileRows: readonly Row[], builder: PreviewBuilder)
   const resolveCategory = createCategoryResolver(builder);
   const headerCurrency = findHeaderCurrency(table.header[mapping.amount ?? -1] ?? '');
   const getExportedId = table.createCellGetter(EXPENSE_ID_COLUMN);
-  const getStatus = table.createCellGetter('status', 'state');
   const generateId = createIdGenerator();
-  if (table.rows.map(table.createCellGetter('fee', 'fees')).some((text) => /[1-9]/.test(text)))
+  const getPayee = createPayeeGetter(table, mapping);
+  if (
+    table.rows
+      .map(table.createCellGetter('fee', 'fees', 'source fee amount'))
+      .some((text) => /[1-9]/.test(text))
+  )
     builder.warnings.add('Fees in their own column aren’t added to the amounts.');
 
   function getSpending(row: Row): Transaction {
     const transaction = transactionByRow.get(row);
     const amountText = getCell(row, mapping.amount);
-    if (UNPAID_STATUS.test(getStatus(row))) throw new RowError(`Its status is “${getStatus(row)}”`);
+    const status = findNonSpendingStatus(row);
+    if (status) throw new RowError(`Its status is “${status}”`);
     if (isNonZeroAmount(splitAmountText(getCell(row, mapping.credit))))
       throw new RowError(
         transaction ? 'It has both an amount spent and an amount received' : INCOMING_REASON,
@@ -112,7 +149,7 @@ export function parseExpenses(fileRows: readonly Row[], builder: PreviewBuilder)
     return transaction;
   }
 
-  builder.parseRows(rows, (row) => {
+  yield* builder.parseRowsInBatches(rows, (row) => {
     table.assertCellCount(row);
     const date = parseDate(getCell(row, mapping.date));
     const { amount } = getSpending(row);
@@ -123,7 +160,7 @@ export function parseExpenses(fileRows: readonly Row[], builder: PreviewBuilder)
     );
     const amountMinor = toAmountMinor(amountMajor, currency);
     const category = resolveCategory(getCell(row, mapping.category));
-    const payee = [getCell(row, mapping.payee), ...(continuationsByRow.get(row) ?? [])]
+    const payee = [getPayee(row), ...(continuationsByRow.get(row) ?? [])]
       .join(' ')
       .replace(/[^\S\n]+/g, ' ');
     // The apostrophe is what keeps a spreadsheet from running the text as a formula.

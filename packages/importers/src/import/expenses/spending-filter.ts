@@ -6,11 +6,13 @@ import { parseDirection } from './column-names';
 export const INCOMING_REASON = 'Money received, not an expense';
 
 const MAX_DIRECTION_LABEL_COUNT = 20;
+const CARD_CREDIT_TEXT = /thank you|autopay|payment received|refund|^payment$/i;
 
 export interface Transaction {
   amount: AmountParts;
   /** The cell of the direction column, or ''. */
   directionLabel: string;
+  cells: readonly string[];
 }
 
 /** A label with an unknown meaning is a question, unless the file's signs already give the direction. */
@@ -50,12 +52,19 @@ function calculateNegativeShare(transactions: readonly Transaction[]): number {
 }
 
 /** Banks write spending as negative. Credit cards write it as positive, with a few negative payments. */
+function isLikelyCardStatement(transactions: readonly Transaction[]): boolean {
+  const hasCardCredit = transactions.some(
+    ({ amount, cells }) => amount.isNegative && cells.some((cell) => CARD_CREDIT_TEXT.test(cell)),
+  );
+  const negativeShare = calculateNegativeShare(transactions);
+  return negativeShare <= 0.25 || (hasCardCredit && negativeShare < 0.5);
+}
+
 function resolveIsSpendingNegative(
   transactions: readonly Transaction[],
   builder: PreviewBuilder,
 ): boolean {
-  const negativeShare = calculateNegativeShare(transactions);
-  if (negativeShare === 1) return true;
+  if (calculateNegativeShare(transactions) === 1) return true;
   const answer = builder.askQuestion({
     id: 'spendingSign',
     kind: 'choice',
@@ -64,7 +73,7 @@ function resolveIsSpendingNegative(
       { value: 'negative', label: 'Negative amounts' },
       { value: 'positive', label: 'Positive amounts' },
     ],
-    suggestedAnswer: negativeShare > 0.25 ? 'negative' : 'positive',
+    suggestedAnswer: isLikelyCardStatement(transactions) ? 'positive' : 'negative',
   });
   return answer === 'negative';
 }

@@ -5,7 +5,14 @@ import { ImportError } from '../import-error';
 import type { PreviewBuilder } from '../preview-builder';
 import { isDateText } from '../values/date-text';
 import { isCurrencyText, splitAmountText } from './amount-text';
-import { findColumnsByName, isNonAmountName, parseDirection } from './column-names';
+import {
+  findColumnsByName,
+  isForeignAmountName,
+  isMainAmountName,
+  isNonAmountName,
+  parseDirection,
+} from './column-names';
+import { findHeaderCurrency } from './currency-resolver';
 import { isAmountText } from './expense-table';
 
 export const COLUMN_ROLES = [
@@ -85,12 +92,16 @@ function suggestAmountColumns(
   const credit = findColumnsByName(names, 'credit').find(
     (index) => index !== debit && isUsable(index),
   );
-  const amount =
-    debit ??
-    findColumnsByName(names, 'amount').find(
-      (index) => index !== credit && allowedIndexes.includes(index),
-    );
-  if (amount !== undefined) return { amount, credit };
+  if (debit !== undefined) return { amount: debit, credit };
+
+  const [amount, ...otherAmounts] = new Set(
+    findColumnsByName(names, 'amount').filter((index) => index !== credit && isUsable(index)),
+  );
+  if (amount !== undefined) {
+    if (otherAmounts.length > 0 && !isMainAmountName(names[amount] ?? ''))
+      builder.warnings.add('Several columns hold amounts. Check the columns before you import.');
+    return { amount, credit };
+  }
 
   builder.warnings.add(
     'No column is named as the amount, so it’s a guess. Check the columns before you import.',
@@ -103,9 +114,23 @@ function suggestAmountColumns(
   );
 }
 
+function suggestCurrencyColumn(
+  names: readonly string[],
+  columns: readonly Column[],
+): number | undefined {
+  return (
+    findColumnsByName(names, 'currency').find(
+      (index) => !isForeignAmountName(names[index - 1] ?? ''),
+    ) ??
+    [...names.keys()].find(
+      (index) => !names[index] && matchesMostCells(columns[index], isCurrencyText),
+    )
+  );
+}
+
 /** Goes by the header's names where the cells agree with them, and otherwise by the cells alone. */
 export function suggestColumns(
-  { columnNames: names, rows }: Table,
+  { header, columnNames: names, rows }: Table,
   builder: PreviewBuilder,
 ): ColumnMapping {
   const [firstRow] = rows;
@@ -127,10 +152,10 @@ export function suggestColumns(
     date,
     ...suggestAmountColumns(names, columns, builder),
     category: findColumnsByName(names, 'category')[0],
-    currency:
-      findColumnsByName(names, 'currency')[0] ??
-      indexes.find((index) => !names[index] && matchesMostCells(columns[index], isCurrencyText)),
   };
+  // Beside "Amount (GBP)", a currency column is that of the purchase, not of the amount.
+  if (!findHeaderCurrency(header[mapping.amount ?? -1] ?? ''))
+    mapping.currency = suggestCurrencyColumn(names, columns);
   const isUnused = (index: number): boolean => !Object.values(mapping).includes(index);
   if (mapping.credit === undefined)
     mapping.direction =

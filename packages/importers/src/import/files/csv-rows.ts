@@ -30,6 +30,13 @@ function findDateColumnDelimiter(text: string): string | undefined {
   return maxRowCount > 0 ? DELIMITERS[rowCounts.indexOf(maxRowCount)] : undefined;
 }
 
+function hasMergedCells(
+  cells: readonly string[] = [],
+  previousCells: readonly string[] = [],
+): boolean {
+  return cells.length !== previousCells.length || cells.some((cell) => cell.includes('\n'));
+}
+
 /** The rows that have content. Row numbers count the empty rows too, as a spreadsheet does. */
 export function parseCsvRows(text: string, fileName?: string): Row[] {
   const formatLocation = (rowIndex: number): string =>
@@ -42,8 +49,12 @@ export function parseCsvRows(text: string, fileName?: string): Row[] {
   const { data, errors } = Papa.parse<string[]>(normalizedText, {
     delimiter: findDateColumnDelimiter(normalizedText),
   });
-  // A quote error merges the rows that follow it into one cell.
-  const quoteError = errors.find(({ type }) => type === 'Quotes');
+  // Some banks do not escape the quotes in a description, which is harmless unless it merges cells.
+  const quoteError = errors.find(
+    ({ code, row = 0 }) =>
+      code === 'MissingQuotes' ||
+      (code === 'InvalidQuotes' && hasMergedCells(data[row], data[row - 1])),
+  );
   if (quoteError)
     throw new ImportError(
       `${formatLocation(quoteError.row ?? 0)} has an unmatched quotation mark, so the file is damaged or cut short. Export it again.`,

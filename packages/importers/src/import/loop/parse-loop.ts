@@ -6,6 +6,7 @@ import { parseCsvRows, SAMPLE_ROW_COUNT, type Row } from '../files/csv-rows';
 import { findTable, type TableFormat } from '../files/table';
 import type { ZipFiles } from '../files/zip';
 import { ImportError, RowError } from '../import-error';
+import type { ParseSteps } from '../import-types';
 import type { PreviewBuilder } from '../preview-builder';
 import { createIdGenerator } from '../record-ids';
 import { createDateParser } from '../values/date-parser';
@@ -89,7 +90,7 @@ function addHabitRecords(
   });
 }
 
-export function parseLoop(zipFiles: ZipFiles, builder: PreviewBuilder): void {
+export function* parseLoop(zipFiles: ZipFiles, builder: PreviewBuilder): ParseSteps {
   const rootDirectory = findRootDirectory(zipFiles) ?? '';
   const files = new Map(
     [...zipFiles].map(([path, bytes]) => [path.replace(rootDirectory, ''), bytes]),
@@ -113,7 +114,7 @@ export function parseLoop(zipFiles: ZipFiles, builder: PreviewBuilder): void {
   );
   const generateId = createIdGenerator();
 
-  builder.parseRows(table.rows, (row, habitIndex) => {
+  const parseHabit = (row: Row, habitIndex: number): void => {
     table.assertCellCount(row);
     const getCell: LoopHabit['getCell'] = (...columnNames) =>
       table.createCellGetter(...columnNames)(row);
@@ -127,5 +128,8 @@ export function parseLoop(zipFiles: ZipFiles, builder: PreviewBuilder): void {
       : hasNumericValue(rows);
     const habit = { id: generateId('loop', name), name, isNumeric, getCell };
     addHabitRecords(habit, parseChecks(habit, rows, parseDate, builder), habitIndex, builder);
-  });
+  };
+
+  // One habit per batch, because each has a row for every day.
+  yield* builder.parseRowsInBatches(table.rows, parseHabit, 1);
 }

@@ -34,6 +34,13 @@ it.each([
   expect(parseDates([text])).toMatchObject({ dates: ['2026-03-14'], question: undefined });
 });
 
+it.each(['3 6月 2026, 18:05', '3 6월 2026, 18:05'])(
+  'takes the marked number in %s for the month',
+  (text) => {
+    expect(parseDates([text])).toMatchObject({ dates: ['2026-06-03'], question: undefined });
+  },
+);
+
 it('takes the order from a later row', () => {
   expect(parseDates(['01/02/2026', '13/02/2026'])).toMatchObject({
     dates: ['2026-02-01', '2026-02-13'],

@@ -35,6 +35,7 @@ function splitDateParts(dateText: string): string[] {
   return dateText
     .replace(/^(\d{4})(\d{2})(\d{2})$/, '$1 $2 $3')
     .replace(/^(\d{1,2})([a-z]{3})(\d{2,4})$/i, '$1 $2 $3')
+    .replace(/^(\d{1,2}) (\d{1,2})[月월] (\d{4})$/, '$3 $2 $1')
     .replace(/(\d)(?:st|nd|rd|th)\b/i, '$1')
     .replace(IGNORED_WORDS, ' ')
     .split(/[\s,./'-]+/)

@@ -2,6 +2,7 @@ import { countDaysBetween, MINUTES_PER_DAY, toMinuteOfDay } from '@all-one/domai
 import type { SetType } from '@all-one/domain/workouts';
 import type { Table, TableFormat } from '../files/table';
 import { RowError } from '../import-error';
+import type { ParseSteps } from '../import-types';
 import type { PreviewBuilder } from '../preview-builder';
 import { createSetParser } from './set-parser';
 import {
@@ -38,7 +39,7 @@ function calculateDurationSeconds(start: LocalDateTime, end: LocalDateTime): num
   return Math.max(0, minuteCount * 60);
 }
 
-export function parseHevy(table: Table, builder: PreviewBuilder): void {
+export function* parseHevy(table: Table, builder: PreviewBuilder): ParseSteps {
   const getStart = table.createCellGetter('start_time');
   const getEnd = table.createCellGetter('end_time');
   const getWorkoutName = table.createCellGetter('title');
@@ -54,7 +55,7 @@ export function parseHevy(table: Table, builder: PreviewBuilder): void {
   if (table.rows.some(table.createCellGetter('superset_id')))
     builder.warnings.add('A superset is imported as separate exercises.');
 
-  const rows = builder.parseRows(table.rows, (row): WorkoutRow => {
+  const rows = yield* builder.parseRowsInBatches(table.rows, (row): WorkoutRow => {
     table.assertCellCount(row);
     if (!getExerciseName(row)) throw new RowError('It has no exercise name');
     const start = parseDateTime(getStart(row));

@@ -1,6 +1,7 @@
 import type { SetType } from '@all-one/domain/workouts';
 import type { Table, TableFormat } from '../files/table';
 import { RowError } from '../import-error';
+import type { ParseSteps } from '../import-types';
 import type { PreviewBuilder } from '../preview-builder';
 import { createSetParser } from './set-parser';
 import { addWorkoutRecords, createDateTimeParser, type WorkoutRow } from './workout-records';
@@ -35,7 +36,7 @@ function parseDurationSeconds(text: string, builder: PreviewBuilder): number {
   return Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);
 }
 
-export function parseStrong(table: Table, builder: PreviewBuilder): void {
+export function* parseStrong(table: Table, builder: PreviewBuilder): ParseSteps {
   const getStart = table.createCellGetter('Date');
   const getDuration = table.createCellGetter('Duration', 'Duration (sec)', 'Workout Duration');
   const getWorkoutName = table.createCellGetter('Workout Name');
@@ -46,7 +47,7 @@ export function parseStrong(table: Table, builder: PreviewBuilder): void {
   const parseDateTime = createDateTimeParser(table.rows.map(getStart), builder);
   const parseSet = createSetParser(table, builder);
 
-  const rows = builder.parseRows(table.rows, (row): WorkoutRow => {
+  const rows = yield* builder.parseRowsInBatches(table.rows, (row): WorkoutRow => {
     table.assertCellCount(row);
     const setOrder = getSetOrder(row);
     if (/^rest\stimer$/i.test(setOrder)) throw new RowError('A rest timer, not a set');
