@@ -14,6 +14,12 @@ function buildZipWithDeclaredSize(byteCount) {
   return bytes;
 }
 
+function buildZipWithChangedContent() {
+  const bytes = Buffer.from(zipSync({ 'statement.csv': strToU8(STATEMENT) }, { level: 0 }));
+  bytes.write('9.80', bytes.indexOf('3.80'));
+  return bytes;
+}
+
 beforeAll(installTextDecoder);
 
 describe('the same table in another form', () => {
@@ -40,6 +46,17 @@ describe('the same table in another form', () => {
     expect(listData(preview, 'expenses')).toMatchObject([{ amountMinor: 250, note: 'Bus' }]);
   });
 
+  it('keeps unescaped quotes inside a quoted description', () => {
+    const preview = parseLines([
+      'Date,Description,Amount',
+      '03/14/2026,"Zelle for "rent"; Conf 1","-4.50"',
+    ]);
+
+    expect(listData(preview, 'expenses')).toMatchObject([
+      { amountMinor: 450, note: 'Zelle for "rent"; Conf 1' },
+    ]);
+  });
+
   it('decodes with the answered encoding', () => {
     const bytes = Buffer.from('Date,Payee,Amount\n2026-03-02,\xd7\xe0\xe9,-3.80', 'latin1');
 
@@ -55,6 +72,7 @@ describe('a rejected file', () => {
     ['over 100 MB', buildZipWithDeclaredSize(100 * 1024 * 1024 + 1)],
     ['zip file is damaged', buildZipWithDeclaredSize(20)],
     ['zip file is damaged', buildZip({ 'statement.csv': [STATEMENT] }).slice(0, 60)],
+    ['zip file is damaged', buildZipWithChangedContent()],
     ['no Habits.csv', buildZip({ 'a.csv': ['a'], 'b.csv': ['b'] })],
     ['Excel', buildZip({ '[Content_Types].xml': ['<Types/>'] })],
     ['empty', strToU8(' \n')],
@@ -63,6 +81,14 @@ describe('a rejected file', () => {
     ['no rows with a date and an amount', strToU8('Name,City\nAda,London')],
     ['no entries', strToU8('Date,Payee,Amount')],
     ['Row 2 has an unmatched quotation mark', strToU8(STATEMENT.replace('Café', '"Café'))],
+    [
+      'Row 2 has an unmatched quotation mark',
+      strToU8('Date,Payee,Amount,Balance\n2026-03-02,"Bus,"-2.00","98.00"'),
+    ],
+    [
+      'Row 2 has an unmatched quotation mark',
+      strToU8(STATEMENT.replace('Café', '"Café').replace('Bus', '"Bus"')),
+    ],
     ['“46083” can’t be read as a date', strToU8('Date,Payee,Amount\n46083,Bus,-2.00')],
     ['Choose the whole zip', strToU8('Date,Value,Notes\n2026-03-02,YES_MANUAL,')],
     ['choose a backup file', strToU8('Date,Time,Volume (ml)\n2026-03-02,09:00,250')],

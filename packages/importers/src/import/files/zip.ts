@@ -1,4 +1,5 @@
 import { concatBytes } from '@noble/hashes/utils.js';
+import CRC32 from 'crc-32';
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 import { ImportError } from '../import-error';
 import { assertExpandedSize } from './file-limits';
@@ -9,6 +10,10 @@ export type ZipFiles = ReadonlyMap<string, Uint8Array>;
 /** Deflate expands at most 1,032 times, so one chunk gives at most 17 MB. */
 const CHUNK_BYTES = 16 * 1024;
 const IGNORED_PATH = /\/$|^__MACOSX\/|\.DS_Store$/;
+
+const DIRECTORY_ENTRY_SIGNATURE = 0x02014b50;
+const DIRECTORY_ENTRY_BYTES = 46;
+const CHECKSUM_OFFSET = 16;
 
 export function isZip(bytes: Uint8Array): boolean {
   return bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] === 3 || bytes[2] === 5);
@@ -56,9 +61,34 @@ function inflateFiles(bytes: Uint8Array, sizeByPath: ReadonlyMap<string, number>
   return files;
 }
 
+/** The CRC-32 of each entry in the central directory, which fflate neither verifies nor exposes. */
+function readDeclaredChecksums(bytes: Uint8Array): Set<number> {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const checksums = new Set<number>();
+  for (
+    let offset = 0;
+    offset >= 0 && offset + DIRECTORY_ENTRY_BYTES <= bytes.length;
+    offset = bytes.indexOf(0x50, offset + 1)
+  ) {
+    if (view.getUint32(offset, true) === DIRECTORY_ENTRY_SIGNATURE)
+      checksums.add(view.getInt32(offset + CHECKSUM_OFFSET, true));
+  }
+  return checksums;
+}
+
+function assertChecksums(files: ZipFiles, declaredChecksums: ReadonlySet<number>): void {
+  for (const [path, content] of files) {
+    const checksum = CRC32.buf(content);
+    if (!declaredChecksums.has(checksum))
+      throw new Error(`${path} must have a declared CRC-32, received ${checksum}`);
+  }
+}
+
 export function extractZip(bytes: Uint8Array): ZipFiles {
   try {
-    return inflateFiles(bytes, readDeclaredSizes(bytes));
+    const files = inflateFiles(bytes, readDeclaredSizes(bytes));
+    assertChecksums(files, readDeclaredChecksums(bytes));
+    return files;
   } catch (error) {
     if (error instanceof ImportError) throw error;
     throw new ImportError('This zip file is damaged or has a password. Export it again.', {
