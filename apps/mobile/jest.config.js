@@ -23,7 +23,9 @@ const UNCOMPILED_PACKAGES = [
 function createProject(preset, testMatch) {
   const { watchPlugins, ...project } = preset;
   const [transformer, babelOptions] = project.transform['\\.[jt]sx?$'];
-  const babelTransform = [transformer, { ...babelOptions, presets: ['babel-preset-expo'] }];
+  // Each test file loads its own copy of the app; lazy imports limit that to the modules it uses.
+  const presets = [['babel-preset-expo', { lazyImports: true }]];
+  const babelTransform = [transformer, { ...babelOptions, presets, configFile: false }];
   return {
     ...project,
     rootDir: __dirname,

@@ -97,3 +97,13 @@ describe('errors', () => {
     expect(getButton('Settings')).toBeOnTheScreen();
   });
 });
+
+it('hides an open sheet when a link opens another screen', async () => {
+  const { user, device } = await renderApp({ initialRoute: 'Water' });
+  await user.press(getButton('Change water goal'));
+
+  await runAndFlush(() => device.links.emitUrl('allone://mood'));
+
+  expect(screen.queryByText('Daily water goal')).toBeNull();
+  expect(getButton('Search notes')).toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
 import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider, Switch } from 'react-native-paper';
 import { Touchable, type TouchableProps } from '../controls';
 import { Icon, Row, Text } from '../display';
@@ -39,12 +39,13 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactNode {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const contentStyle = [styles.content, control === undefined && styles.contentWithoutControl];
   const content = (
     <>
       {leading}
       <Row fills wraps justify="space-between" style={styles.texts}>
-        <View style={styles.titles}>
+        <View style={{ flexGrow: 1, flexBasis: `${Math.min(100, 50 * fontScale)}%` }}>
           <Text weight="medium" color={titleColor}>
             {title}
           </Text>
@@ -163,7 +164,6 @@ const styles = StyleSheet.create({
   },
   contentWithoutControl: { paddingRight: spacing.md },
   texts: { columnGap: spacing.md },
-  titles: { flexGrow: 1, flexBasis: '50%' },
   switch: { marginHorizontal: spacing.md },
   divider: { marginHorizontal: spacing.lg },
   group: { borderRadius: radius.md, overflow: 'hidden' },

@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { Portal } from 'react-native-paper';
 import { Column } from '../display';
+import { ScreenFocusContext } from '../screen/screen-focus-context';
 
 const SetModalCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
@@ -30,7 +31,7 @@ export function ModalHost({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-export function ModalPortal({ children }: PropsWithChildren): ReactNode {
+function CountedPortal({ children }: PropsWithChildren): ReactNode {
   const setModalCount = useContext(SetModalCountContext);
   if (!setModalCount) throw new Error('ModalPortal requires a ModalHost ancestor');
   useEffect(() => {
@@ -38,4 +39,9 @@ export function ModalPortal({ children }: PropsWithChildren): ReactNode {
     return () => setModalCount((count) => count - 1);
   }, [setModalCount]);
   return <Portal>{children}</Portal>;
+}
+
+/** Hidden while its screen is covered, so that it does not stay above a screen that a link has opened. */
+export function ModalPortal({ children }: PropsWithChildren): ReactNode {
+  return useContext(ScreenFocusContext) && <CountedPortal>{children}</CountedPortal>;
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton, type ButtonProps } from '../controls';
 import { Row, Text } from '../display';
 import { AccentProvider, radius, spacing, usePalette, type AccentName } from '../theme';
+import { ScreenFocusContext } from './screen-focus-context';
 
 /** App-wide content that the focused screen lays out. */
 export interface ScreenSlots {
@@ -14,11 +15,6 @@ export interface ScreenSlots {
 }
 
 export const ScreenSlotsContext = createContext<ScreenSlots>({});
-
-function ScreenSlot({ name }: { name: keyof ScreenSlots }): ReactNode {
-  const slots = useContext(ScreenSlotsContext);
-  return useIsFocused() ? slots[name] : null;
-}
 
 export interface ScreenProps {
   title: string;
@@ -42,70 +38,84 @@ export function Screen({
   children,
 }: PropsWithChildren<ScreenProps>): ReactNode {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const slots = useContext(ScreenSlotsContext);
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const backgroundColor = palette.background;
   const keyboardOffset = { opened: insets.bottom };
 
   return (
-    <AccentProvider accent={accent}>
-      <View
-        style={[
-          styles.fill,
-          {
-            backgroundColor,
-            paddingTop: insets.top,
-            paddingLeft: insets.left,
-            paddingRight: insets.right,
-          },
-        ]}
-      >
-        <Row style={[styles.header, backButton === 'none' && styles.headerWithoutButton]}>
-          {backButton === 'back' && (
-            <IconButton
-              icon="arrow-left"
-              accessibilityLabel="Back"
-              onPress={() => navigation.goBack()}
-            />
-          )}
-          {backButton === 'close' && (
-            <IconButton
-              icon="close"
-              accessibilityLabel="Close"
-              onPress={() => navigation.goBack()}
-            />
-          )}
-          <Text variant="title" role="heading" numberOfLines={2} style={styles.fill}>
-            {title}
-          </Text>
-          {actions}
-        </Row>
-        <ScreenSlot name="banner" />
-        <View style={styles.fill}>
-          {children}
-          <KeyboardStickyView
-            offset={keyboardOffset}
-            pointerEvents="box-none"
-            style={[styles.overlay, { bottom: footer ? 0 : insets.bottom + spacing.sm }]}
-          >
-            <ScreenSlot name="snackbar" />
-            {floatingButton && (
-              <View style={styles.floatingButton}>
-                <Button variant="filled" size="large" icon="plus" {...floatingButton} />
-              </View>
+    <ScreenFocusContext value={isFocused}>
+      <AccentProvider accent={accent}>
+        <View
+          style={[
+            styles.fill,
+            {
+              backgroundColor,
+              paddingTop: insets.top,
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+            },
+          ]}
+        >
+          <Row style={[styles.header, backButton === 'none' && styles.headerWithoutButton]}>
+            {backButton === 'back' && (
+              <IconButton
+                icon="arrow-left"
+                accessibilityLabel="Back"
+                onPress={() => navigation.goBack()}
+              />
             )}
-          </KeyboardStickyView>
+            {backButton === 'close' && (
+              <IconButton
+                icon="close"
+                accessibilityLabel="Close"
+                onPress={() => navigation.goBack()}
+              />
+            )}
+            <Text
+              variant="title"
+              role="heading"
+              numberOfLines={title.includes(' ') ? 2 : 1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.6}
+              style={styles.fill}
+            >
+              {title}
+            </Text>
+            {actions}
+          </Row>
+          {isFocused && slots.banner}
+          <View style={styles.fill}>
+            {children}
+            <KeyboardStickyView
+              offset={keyboardOffset}
+              pointerEvents="box-none"
+              style={[styles.overlay, { bottom: footer ? 0 : insets.bottom + spacing.sm }]}
+            >
+              {isFocused && slots.snackbar}
+              {floatingButton && (
+                <View style={styles.floatingButton}>
+                  <Button variant="filled" size="large" icon="plus" {...floatingButton} />
+                </View>
+              )}
+            </KeyboardStickyView>
+          </View>
+          {footer ? (
+            <KeyboardStickyView
+              offset={keyboardOffset}
+              style={[
+                styles.footer,
+                { backgroundColor, paddingBottom: insets.bottom + spacing.md },
+              ]}
+            >
+              {footer}
+            </KeyboardStickyView>
+          ) : null}
         </View>
-        {footer ? (
-          <KeyboardStickyView
-            offset={keyboardOffset}
-            style={[styles.footer, { backgroundColor, paddingBottom: insets.bottom + spacing.md }]}
-          >
-            {footer}
-          </KeyboardStickyView>
-        ) : null}
-      </View>
-    </AccentProvider>
+      </AccentProvider>
+    </ScreenFocusContext>
   );
 }
 
