@@ -16,3 +16,6 @@ export interface DeviceLock {
   /** Excludes the window from Android's app switcher and screenshots. Has no effect on iOS. */
   setWindowSecure(isSecure: boolean): Promise<void>;
 }
+
+/** Holds the uid in secure storage while the lock is on. On iOS the token survives a reinstall, so the lock must too. */
+export const LOCKED_UID_KEY = 'lockedUid';

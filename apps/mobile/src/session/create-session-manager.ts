@@ -2,6 +2,7 @@ import type { AuthResult, AuthService } from '@all-one/sync/client';
 import { Mutex } from 'async-mutex';
 import { object, string } from 'yup';
 import { createStore } from 'zustand/vanilla';
+import { LOCKED_UID_KEY } from '../services/device-lock';
 import type { DeviceServices } from '../services/device-services';
 import type {
   Credentials,
@@ -46,6 +47,7 @@ export function createSessionManager(
   async function deleteLocalData({ credentials, session }: ActiveAccount): Promise<void> {
     await session.close().catch(reportError);
     await databaseFiles.deleteDatabase(getDatabaseFileName(credentials.uid));
+    await secureStorage.deleteItem(LOCKED_UID_KEY);
   }
 
   async function restoreSession(): Promise<Session | null> {

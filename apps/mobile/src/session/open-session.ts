@@ -1,5 +1,6 @@
 import { startSyncScheduler, SyncClient } from '@all-one/sync/client';
-import { openLocalDatabase } from '@all-one/sync/sqlite';
+import { openLocalDatabase, type LocalDatabase } from '@all-one/sync/sqlite';
+import { IS_APP_LOCK_ENABLED, LOCKED_UID_KEY } from '../services/device-lock';
 import type { DeviceServices } from '../services/device-services';
 import type { Credentials, Session } from '../services/session-manager';
 
@@ -12,21 +13,34 @@ export function getDatabaseFileName(uid: string): string {
   return `records-${uid}.db`;
 }
 
+async function openUserDatabase(
+  { clock, createId, databaseFiles, secureStorage }: DeviceServices,
+  uid: string,
+): Promise<LocalDatabase> {
+  const connection = await databaseFiles.openDatabase(getDatabaseFileName(uid));
+  try {
+    const database = await openLocalDatabase({ uid, connection, clock, createId });
+    const { localSettings } = database;
+    if (
+      !localSettings.getValue(IS_APP_LOCK_ENABLED) &&
+      (await secureStorage.getItem(LOCKED_UID_KEY)) === uid
+    )
+      await localSettings.setValue(IS_APP_LOCK_ENABLED, true);
+    return database;
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}
+
 /** Opens the user's database and starts syncing it. */
 export async function openSession(
   services: DeviceServices,
   credentials: Credentials,
 ): Promise<OpenSession> {
-  const { apiClient, clock, createId, reportError, databaseFiles, isConnected, isForeground } =
-    services;
+  const { apiClient, reportError, isConnected, isForeground } = services;
   const { uid, email } = credentials;
-  const connection = await databaseFiles.openDatabase(getDatabaseFileName(uid));
-  const database = await openLocalDatabase({ uid, connection, clock, createId }).catch(
-    async (error: unknown) => {
-      await connection.close();
-      throw error;
-    },
-  );
+  const database = await openUserDatabase(services, uid);
   const syncClient = new SyncClient({ credentials, apiClient, database, reportError });
 
   function syncIfTrue(value: boolean): void {

@@ -47,6 +47,15 @@ describe('the setting', () => {
     expect(screen.getByText('Set a passcode in your phone’s settings first.')).toBeOnTheScreen();
   });
 
+  it('stays on after a reinstall that keeps only the keychain', async () => {
+    const { device, restartApp } = await renderWithLock('failed');
+    device.databaseFiles.connectionByFileName.clear();
+
+    await restartApp();
+
+    expect(getButton('Unlock')).toBeOnTheScreen();
+  });
+
   it('stays on when authentication fails', async () => {
     await renderWithLock('failed');
 
