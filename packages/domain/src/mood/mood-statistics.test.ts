@@ -5,13 +5,17 @@ import {
   listWeekdayDistributions,
 } from './mood-statistics';
 
-it('averages okay and great on one day to good', () => {
-  const entries = [
-    { date: '2027-01-14', mood: 'okay' },
-    { date: '2027-01-14', mood: 'great' },
-  ];
+it.each([
+  { moods: ['okay', 'angry', 'great'], expected: 'okay' },
+  { moods: ['okay', 'bad'], expected: 'bad' },
+])('gives a day with $moods the logged mood $expected', ({ moods, expected }) => {
+  const entries = moods.map((mood, hour) => ({
+    date: '2027-01-14',
+    loggedAt: `2027-01-14T0${hour}:00:00.000Z`,
+    mood,
+  }));
 
-  expect(calculateDailyMoods(entries).get('2027-01-14')).toBe('good');
+  expect(calculateDailyMoods(entries).get('2027-01-14')).toBe(expected);
 });
 
 it('orders weekday distributions from weekStart', () => {

@@ -23,14 +23,17 @@ export function calculateMoodDistribution(entries: readonly MoodEntry[]): MoodDi
   };
 }
 
-/** The mean level of each day's entries, rounded to the nearest mood. */
+/** Of the moods logged on each day, the one nearest to their mean level. A tie goes to the later entry. */
 export function calculateDailyMoods(entries: readonly MoodEntry[]): Map<LocalDate, Mood> {
   const moodByDate = new Map<LocalDate, Mood>();
   for (const [date, entriesOfDate] of groupBy(entries, (entry) => entry.date)) {
     const meanLevel =
       sumBy(entriesOfDate, ({ mood }) => MOODS.indexOf(mood)) / entriesOfDate.length;
-    const mood = MOODS[Math.round(meanLevel)];
-    if (mood) moodByDate.set(date, mood);
+    const getDistance = ({ mood }: MoodEntry): number => Math.abs(MOODS.indexOf(mood) - meanLevel);
+    const [nearestEntry] = entriesOfDate.sort(
+      (a, b) => getDistance(a) - getDistance(b) || (a.loggedAt < b.loggedAt ? 1 : -1),
+    );
+    if (nearestEntry) moodByDate.set(date, nearestEntry.mood);
   }
   return moodByDate;
 }
