@@ -23,9 +23,7 @@ const UNCOMPILED_PACKAGES = [
 function createProject(preset, testMatch) {
   const { watchPlugins, ...project } = preset;
   const [transformer, babelOptions] = project.transform['\\.[jt]sx?$'];
-  // Each test file loads its own copy of the app; lazy imports limit that to the modules it uses.
-  const presets = [['babel-preset-expo', { lazyImports: true }]];
-  const babelTransform = [transformer, { ...babelOptions, presets, configFile: false }];
+  const babelTransform = [transformer, { ...babelOptions, presets: ['babel-preset-expo'] }];
   return {
     ...project,
     rootDir: __dirname,
