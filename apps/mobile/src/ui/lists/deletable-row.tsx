@@ -13,19 +13,33 @@ interface DeletableRowProps extends Omit<ListRowProps, 'control'> {
 }
 
 /** A row that is deleted by a swipe to the left or by its button. */
-export function DeletableRow({ deleteLabel, onDelete, ...rowProps }: DeletableRowProps): ReactNode {
+export function DeletableRow({
+  deleteLabel,
+  onDelete,
+  onPress,
+  ...rowProps
+}: DeletableRowProps): ReactNode {
   const palette = usePalette();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipingRef = useRef(false);
+
+  // The row moves with the pointer, so the end of a swipe can also register as a press.
+  function handlePress(): void {
+    if (!isSwipingRef.current) onPress?.();
+  }
 
   function handleSwipe(): void {
     // The list recycles this view for another record, so it must not stay open.
     swipeableRef.current?.reset();
+    isSwipingRef.current = false;
     onDelete();
   }
 
   return (
     <Swipeable
       ref={swipeableRef}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
       onSwipeableOpen={handleSwipe}
       renderRightActions={() => (
         <Column
@@ -47,6 +61,7 @@ export function DeletableRow({ deleteLabel, onDelete, ...rowProps }: DeletableRo
             onPress={onDelete}
           />
         }
+        onPress={onPress && handlePress}
         {...rowProps}
       />
     </Swipeable>
