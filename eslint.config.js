@@ -54,6 +54,12 @@ export default defineConfig(
     },
   },
   {
+    // tsc does not check the tests, so ESLint reports their undefined names.
+    files: TEST_FILES,
+    languageOptions: { globals: { nodeRuntime: 'readonly' } },
+    rules: { 'no-undef': 'error' },
+  },
+  {
     // Jest, Metro and Expo load their configuration as CommonJS.
     files: ['apps/mobile/**/*.js', 'dev/preview/*.js'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },

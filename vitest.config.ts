@@ -6,6 +6,7 @@ export default defineConfig({
     globalSetup: 'test/support/check-postgres.ts',
     setupFiles: 'test/support/configure-property-tests.ts',
     env: { TZ: 'UTC' },
+    maxWorkers: '100%',
     unstubEnvs: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,

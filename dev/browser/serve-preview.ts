@@ -2,6 +2,7 @@ import { execSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import sirv from 'sirv';
 import { EXPO_ENVIRONMENT } from '../expo-environment';
@@ -10,11 +11,14 @@ const PREVIEW_DIRECTORY = fileURLToPath(new URL('../preview', import.meta.url));
 
 /** Writes a production build of the preview to dev/preview/dist. */
 export function buildPreview(): void {
-  execSync('npx setup-skia-web public && npx expo export --platform web', {
-    cwd: PREVIEW_DIRECTORY,
-    env: { ...process.env, ...EXPO_ENVIRONMENT },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  execSync(
+    `npx setup-skia-web public && npx expo export --platform web --max-workers ${availableParallelism()}`,
+    {
+      cwd: PREVIEW_DIRECTORY,
+      env: { ...process.env, ...EXPO_ENVIRONMENT },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
 }
 
 export interface PreviewServer {

@@ -5,12 +5,14 @@ import {
   getTrailingRange,
   isDateInRange,
 } from '@all-one/domain/dates';
-import type { Budget, ExpenseCategory, RecurringExpense } from '@all-one/domain/expenses';
-import { buildSetWrite, type Write } from '@all-one/sync/store';
 import {
-  buildBudgetWrite,
-  buildRecurringExpenseWrites,
-} from '../../apps/mobile/src/features/expenses/expense-writes';
+  buildBudgetId,
+  listOccurrenceDates,
+  type Budget,
+  type ExpenseCategory,
+  type RecurringExpense,
+} from '@all-one/domain/expenses';
+import { buildSetWrite, type Write } from '@all-one/sync/store';
 import type { SampleContext } from './sample-context';
 
 const HOME_CURRENCY = 'USD';
@@ -66,11 +68,19 @@ function generatePurchases({ today, dates, random }: SampleContext): Write[] {
 function generateRecurringExpenses({ today, dates, random }: SampleContext): Write[] {
   return RECURRING_EXPENSES.flatMap((fields, index) => {
     const startDate = addDays(addMonths(getMonthRange(dates[0] ?? today).startDate, 1), index * 2);
-    return buildRecurringExpenseWrites(
-      random.nextUuid(),
-      { ...fields, startDate, currency: HOME_CURRENCY },
-      today,
-    );
+    const recurringExpenseId = random.nextUuid();
+    const { frequency, ...details } = { ...fields, currency: HOME_CURRENCY };
+    const recurringExpense = { ...details, frequency, startDate };
+    return [
+      buildSetWrite('recurringExpenses', recurringExpenseId, recurringExpense),
+      ...listOccurrenceDates(recurringExpense, { startDate, endDate: today }).map((date) =>
+        buildSetWrite('expenses', `${recurringExpenseId}_${date}`, {
+          ...details,
+          date,
+          recurringExpenseId,
+        }),
+      ),
+    ];
   });
 }
 
@@ -82,7 +92,9 @@ function generateBudgets({ today, dates }: SampleContext): Write[] {
     { startDate, amountMinor: 60_000, category: 'food' },
     { startDate, amountMinor: 12_000, category: 'fun' },
   ];
-  return budgets.map((budget) => buildBudgetWrite({ ...budget, currency: HOME_CURRENCY }));
+  return budgets
+    .map((fields) => ({ ...fields, currency: HOME_CURRENCY }))
+    .map((budget) => buildSetWrite('budgets', buildBudgetId(budget), budget));
 }
 
 /** About 4 records a day. */

@@ -1,10 +1,20 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { FakeDevice } from '../../../dev/fakes/fake-device';
 import { generateHistory } from '../../../dev/sample-data/generate-history';
 import { SCREEN_CATALOG } from '../../../dev/screen-catalog';
 import { getButton } from './interactions';
 import { DEFAULT_NOW, renderApp, TEST_EMAIL } from './render-app';
 
-const records = generateHistory({ now: new Date(DEFAULT_NOW), yearCount: 0.5, seed: 1 });
+// Shared by the tests, which write nothing, so that the history is synced once.
+const device = new FakeDevice();
+
+beforeAll(() => {
+  device.apiClient.applyRemoteWrites(
+    TEST_EMAIL,
+    generateHistory({ now: new Date(DEFAULT_NOW), yearCount: 0.5, seed: 1 }),
+  );
+  device.files.setPickedFile('bank.csv', 'Date,Description,Amount\n01/02/2026,Coffee,-3.80');
+});
 
 /** Pressable sets onClick on its host view; text inputs, switches and sliders have a change handler. */
 function isControl({ type, props }) {
@@ -37,8 +47,7 @@ async function pressControls(user, labels) {
 it.each(Object.entries(SCREEN_CATALOG))(
   'has a role and a label on every control of %s',
   async (_name, { labels }) => {
-    const { user, device } = await renderApp({ records });
-    device.files.setPickedFile('bank.csv', 'Date,Description,Amount\n01/02/2026,Coffee,-3.80');
+    const { user } = await renderApp({ device });
 
     await pressControls(user, labels);
 
