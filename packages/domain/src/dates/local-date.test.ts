@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
+import { stubHermesDateParser } from '../../test/hermes-date';
 import { addMonths, countDaysBetween, getWeekday, isLocalDate, listDates } from './local-date';
 
 describe.each([
@@ -43,4 +44,10 @@ describe('isLocalDate', () => {
       expect(isLocalDate(text)).toBe(false);
     },
   );
+
+  it.each(['2027-13-01', '2027-00-15', '2027-01-32'])('rejects %s when Date accepts it', (text) => {
+    stubHermesDateParser();
+
+    expect(isLocalDate(text)).toBe(false);
+  });
 });

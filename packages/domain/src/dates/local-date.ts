@@ -19,7 +19,9 @@ const MS_PER_DAY = 86_400_000;
 const EPOCH_WEEKDAY: Weekday = 4;
 
 export function isLocalDate(text: string): boolean {
-  if (!/^\d{4}-\d{2}-\d{2}$/.test(text) || text < MIN_DATE || text > MAX_DATE) return false;
+  // The pattern bounds the month, because Hermes parses "2027-13-01" as 2028-01-01.
+  if (!/^\d{4}-(0[1-9]|1[0-2])-\d{2}$/.test(text) || text < MIN_DATE || text > MAX_DATE)
+    return false;
   return new Date(text).getUTCDate() === Number(text.slice(8));
 }
 

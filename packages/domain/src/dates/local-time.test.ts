@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
+import { stubHermesDateParser } from '../../test/hermes-date';
 import { isTimestamp, toInstant, toLocalDate } from './local-time';
 
 describe('toLocalDate', () => {
@@ -36,4 +37,13 @@ describe('isTimestamp', () => {
   ])('rejects %s', (text) => {
     expect(isTimestamp(text)).toBe(false);
   });
+
+  it.each(['2027-13-14T09:00:00Z', '2027-01-14T09:60:00Z', '2027-01-14T09:00:60Z'])(
+    'rejects %s when Date accepts it',
+    (text) => {
+      stubHermesDateParser();
+
+      expect(isTimestamp(text)).toBe(false);
+    },
+  );
 });

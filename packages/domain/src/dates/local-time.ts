@@ -13,12 +13,15 @@ export interface Clock {
 
 export const MINUTES_PER_DAY = 24 * 60;
 
+// It bounds the fields, because the date parser of Hermes does not.
+const TIMESTAMP = /^\d{4}-(0[1-9]|1[0-2])-\d{2}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,3})?Z$/;
+
 export function isLocalTime(text: string): boolean {
   return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 }
 
 export function isTimestamp(text: string): boolean {
-  if (!/^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}(\.\d{1,3})?Z$/.test(text)) return false;
+  if (!TIMESTAMP.test(text)) return false;
   return new Date(text).getUTCDate() === Number(text.slice(8, 10));
 }
 
