@@ -1,22 +1,43 @@
-import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
+import { requireOptionalNativeModule } from 'expo';
+import { authenticateAsync } from 'expo-local-authentication';
+import { Platform } from 'react-native';
 import { createDeviceLock } from './device-lock';
 
-jest.mock('expo-local-authentication', () => ({
-  SecurityLevel: { NONE: 0 },
-  getEnrolledLevelAsync: jest.fn(),
-  authenticateAsync: jest.fn(),
-}));
+jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));
+jest.mock('expo-local-authentication', () => ({ authenticateAsync: jest.fn() }));
 
-it.each([
-  { securityLevel: 0, success: false, expected: 'no_screen_lock' },
-  { securityLevel: 1, success: true, expected: 'success' },
-  { securityLevel: 3, success: false, expected: 'failed' },
-])(
-  'resolves to $expected when securityLevel is $securityLevel and success is $success',
-  async ({ securityLevel, success, expected }) => {
-    getEnrolledLevelAsync.mockResolvedValue(securityLevel);
-    authenticateAsync.mockResolvedValue({ success });
+describe('authenticateUser', () => {
+  it('resolves to success when the prompt succeeds', async () => {
+    authenticateAsync.mockResolvedValue({ success: true });
 
-    expect(await createDeviceLock().authenticateUser()).toBe(expected);
-  },
-);
+    expect(await createDeviceLock().authenticateUser()).toBe('success');
+  });
+
+  it.each([
+    { error: 'user_cancel', android: 'failed', ios: 'failed' },
+    { error: 'not_available', android: 'failed', ios: 'failed' },
+    { error: 'not_enrolled', android: 'no_screen_lock', ios: 'failed' },
+    { error: 'passcode_not_set', android: 'failed', ios: 'no_screen_lock' },
+  ])('maps $error to $android on Android and $ios on iOS', async ({ error, ...expected }) => {
+    authenticateAsync.mockResolvedValue({ success: false, error });
+
+    expect(await createDeviceLock().authenticateUser()).toBe(expected[Platform.OS]);
+  });
+});
+
+describe('setWindowSecure', () => {
+  it('passes isSecure to the SecureWindow module', async () => {
+    const setSecureAsync = jest.fn();
+    requireOptionalNativeModule.mockReturnValue({ setSecureAsync });
+
+    await createDeviceLock().setWindowSecure(true);
+
+    expect(setSecureAsync).toHaveBeenCalledWith(true);
+  });
+
+  it('resolves when the SecureWindow module is absent', async () => {
+    requireOptionalNativeModule.mockReturnValue(null);
+
+    await expect(createDeviceLock().setWindowSecure(true)).resolves.toBeUndefined();
+  });
+});

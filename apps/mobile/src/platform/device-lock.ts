@@ -1,6 +1,6 @@
 import { requireOptionalNativeModule } from 'expo';
-import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
-import { AppState } from 'react-native';
+import { authenticateAsync, type LocalAuthenticationError } from 'expo-local-authentication';
+import { AppState, Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { DeviceLock } from '../services/device-lock';
 
@@ -8,6 +8,10 @@ import type { DeviceLock } from '../services/device-lock';
 interface SecureWindowModule {
   setSecureAsync(isSecure: boolean): Promise<void>;
 }
+
+// getEnrolledLevelAsync is not used for this, because on iOS it returns NONE after any error.
+const NO_SCREEN_LOCK_ERROR: LocalAuthenticationError =
+  Platform.OS === 'ios' ? 'passcode_not_set' : 'not_enrolled';
 
 export function createDeviceLock(): DeviceLock {
   const secureWindow = requireOptionalNativeModule<SecureWindowModule>('SecureWindow');
@@ -17,13 +21,12 @@ export function createDeviceLock(): DeviceLock {
   return {
     isInactive,
     async authenticateUser() {
-      // isEnrolledAsync covers biometrics only, and is false on a phone that has just a passcode.
-      if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'no_screen_lock';
-      const { success } = await authenticateAsync({
+      const result = await authenticateAsync({
         promptMessage: 'Confirm it’s you',
         requireConfirmation: false,
       });
-      return success ? 'success' : 'failed';
+      if (result.success) return 'success';
+      return result.error === NO_SCREEN_LOCK_ERROR ? 'no_screen_lock' : 'failed';
     },
     async setWindowSecure(isSecure) {
       await secureWindow?.setSecureAsync(isSecure);
