@@ -42,7 +42,11 @@ function formatSchedule(schedule: HabitSchedule, formatter: Formatter): string {
     .join(', ');
 }
 
-function formatHabitAmount(amount: number, unit: string | undefined, formatter: Formatter): string {
+export function formatHabitAmount(
+  amount: number,
+  unit: string | undefined,
+  formatter: Formatter,
+): string {
   return `${formatter.formatNumber(amount, HABIT_AMOUNT_FRACTION_DIGIT_COUNT)} ${inflectUnit(unit ?? '', amount)}`.trim();
 }
 

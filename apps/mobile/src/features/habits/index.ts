@@ -1,4 +1,4 @@
-export { formatRules } from './habit-text';
+export { formatHabitAmount, formatRules } from './habit-text';
 export { buildHabitDoneWrite } from './habit-writes';
 export { HabitsTile } from './habits-tile';
 export { habitScreens } from './screens';

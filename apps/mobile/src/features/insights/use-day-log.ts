@@ -1,9 +1,5 @@
 import type { LocalDate, Timestamp } from '@all-one/domain/dates';
-import {
-  HABIT_AMOUNT_FRACTION_DIGIT_COUNT,
-  type Habit,
-  type HabitCheck,
-} from '@all-one/domain/habits';
+import type { Habit, HabitCheck } from '@all-one/domain/habits';
 import { selectLargestStepCounts } from '@all-one/domain/steps';
 import type { TrackerName } from '@all-one/domain/trackers';
 import { toDisplayValue } from '@all-one/domain/units';
@@ -13,7 +9,9 @@ import { useFormatter } from '../../ui';
 import { MARK_STATUS_LABELS } from '../attendance';
 import { CATEGORY_LABELS } from '../expenses';
 import { formatGoalChange } from '../goals';
+import { formatHabitAmount } from '../habits';
 import { MOOD_LABELS } from '../mood';
+import { getWorkoutTitle } from '../workouts';
 import { useVisibleTrackers, type Review } from './use-insights';
 
 interface LogItem {
@@ -37,9 +35,7 @@ export function useDayLog(
 
   function describeCheck({ amount, isSkipped }: HabitCheck, { target }: Habit): string {
     if (isSkipped) return 'Skipped';
-    return amount === undefined
-      ? 'Done'
-      : `${formatter.formatNumber(amount, HABIT_AMOUNT_FRACTION_DIGIT_COUNT)} ${target?.unit ?? ''}`.trim();
+    return amount === undefined ? 'Done' : formatHabitAmount(amount, target?.unit, formatter);
   }
 
   const itemsByTracker: Record<TrackerName, LogItem[]> = {
@@ -65,10 +61,10 @@ export function useDayLog(
     })),
     workouts: joinWorkouts(records.workoutSessions.filter(isOfDay), records.exercises)
       .filter(isWorkoutDone)
-      .map(({ name, exercises, startedAt }) => ({
-        title: name ?? 'Workout',
-        detail: formatter.formatCount(countCompletedSets(exercises), 'set'),
-        loggedAt: startedAt,
+      .map((workout) => ({
+        title: getWorkoutTitle(workout),
+        detail: formatter.formatCount(countCompletedSets(workout.exercises), 'set'),
+        loggedAt: workout.startedAt,
       })),
     attendance: records.subjects.flatMap((subject) =>
       records.attendanceMarks
