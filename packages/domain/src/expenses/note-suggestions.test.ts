@@ -17,6 +17,12 @@ it('ranks a note that starts with text above a newer one that only contains it',
   expect(listNoteSuggestions(expenses, 'c')).toEqual([{ note: 'Coffee' }, { note: 'Lunch' }]);
 });
 
+it('suggests notes that differ only in accents once', () => {
+  const expenses = [{ note: 'Café' }, { note: 'cafe' }];
+
+  expect(listNoteSuggestions(expenses, 'caf')).toEqual([{ note: 'Café' }]);
+});
+
 it('compares notes without case, accents and outer whitespace', () => {
   expect(isSameNote('Café', 'cafe ')).toBe(true);
 });

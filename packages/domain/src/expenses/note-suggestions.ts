@@ -1,3 +1,4 @@
+import { foldCaseAndAccents } from '../text';
 import type { Expense, ExpenseCategory } from './schemas';
 
 export interface NoteSuggestion {
@@ -5,8 +6,12 @@ export interface NoteSuggestion {
   category: ExpenseCategory;
 }
 
+function getNoteKey(note: string): string {
+  return foldCaseAndAccents(note.trim());
+}
+
 export function isSameNote(note: string, otherNote: string): boolean {
-  return note.trim().localeCompare(otherNote.trim(), 'en', { sensitivity: 'base' }) === 0;
+  return getNoteKey(note) === getNoteKey(otherNote);
 }
 
 /**
@@ -14,12 +19,15 @@ export function isSameNote(note: string, otherNote: string): boolean {
  * `expenses` must descend by date.
  */
 export function listNoteSuggestions(expenses: readonly Expense[], text: string): NoteSuggestion[] {
-  const suggestionByNote = new Map<string, NoteSuggestion>();
+  const suggestionByKey = new Map<string, NoteSuggestion>();
   for (const { note, category } of expenses) {
-    if (note && !suggestionByNote.has(note.toLowerCase()))
-      suggestionByNote.set(note.toLowerCase(), { note, category });
+    if (!note) continue;
+    const key = getNoteKey(note);
+    if (!suggestionByKey.has(key)) suggestionByKey.set(key, { note, category });
   }
-  const getRank = ({ note }: NoteSuggestion): number =>
-    note.toLowerCase().startsWith(text.toLowerCase()) ? 0 : 1;
-  return [...suggestionByNote.values()].sort((a, b) => getRank(a) - getRank(b));
+  const prefix = getNoteKey(text);
+  const getRank = (key: string): number => (key.startsWith(prefix) ? 0 : 1);
+  return [...suggestionByKey]
+    .sort(([keyA], [keyB]) => getRank(keyA) - getRank(keyB))
+    .map(([, suggestion]) => suggestion);
 }

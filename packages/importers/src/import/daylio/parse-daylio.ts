@@ -1,5 +1,6 @@
 import { toInstant } from '@all-one/domain/dates';
 import { findTagByName, MAX_TAGS_PER_ENTRY, MOODS, type Mood } from '@all-one/domain/mood';
+import { capitalizeFirstLetter } from '@all-one/domain/text';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@all-one/domain/validation';
 import type { Table, TableFormat } from '../files/table';
 import { RowError } from '../import-error';
@@ -7,7 +8,6 @@ import type { ParseSteps } from '../import-types';
 import type { PreviewBuilder } from '../preview-builder';
 import { buildImportId, createIdGenerator } from '../record-ids';
 import { createDateParser } from '../values/date-parser';
-import { capitalizeWord } from '../values/text';
 import { parseTime } from '../values/time-text';
 
 export const DAYLIO_FORMAT: TableFormat = {
@@ -23,7 +23,10 @@ const DEFAULT_MOODS = new Map<string, Mood>([
   ['bad', 'sad'],
   ['awful', 'bad'],
 ]);
-const MOOD_OPTIONS = MOODS.map((value) => ({ value, label: capitalizeWord(value) })).reverse();
+const MOOD_OPTIONS = MOODS.map((value) => ({
+  value,
+  label: capitalizeFirstLetter(value),
+})).reverse();
 
 function resolveMood(text: string, builder: PreviewBuilder): Mood {
   const label = text.toLowerCase();

@@ -1,12 +1,12 @@
 import { EXPENSE_CATEGORIES, type ExpenseCategory } from '@all-one/domain/expenses';
+import { capitalizeFirstLetter } from '@all-one/domain/text';
 import type { PreviewBuilder } from '../preview-builder';
-import { capitalizeWord } from '../values/text';
 
 const MAX_CATEGORY_COUNT = 100;
 
 export const CATEGORY_OPTIONS = EXPENSE_CATEGORIES.map((value) => ({
   value,
-  label: capitalizeWord(value),
+  label: capitalizeFirstLetter(value),
 }));
 
 const KEYWORDS: Partial<Record<ExpenseCategory, RegExp>> = {

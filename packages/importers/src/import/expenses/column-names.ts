@@ -1,4 +1,4 @@
-import { normalizeName } from '../values/text';
+import { normalizeName } from '../values/normalize-name';
 import type { Direction } from './amount-text';
 
 // Every pattern here matches the output of normalizeName.

@@ -2,7 +2,7 @@ import { SAMPLE_ROW_COUNT, type Row } from '../files/csv-rows';
 import { Table } from '../files/table';
 import { ImportError } from '../import-error';
 import { isDateText } from '../values/date-text';
-import { normalizeName } from '../values/text';
+import { normalizeName } from '../values/normalize-name';
 import { splitAmountText } from './amount-text';
 import { findColumnsByName } from './column-names';
 

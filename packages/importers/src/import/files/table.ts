@@ -1,5 +1,5 @@
 import { ImportError, RowError } from '../import-error';
-import { normalizeName } from '../values/text';
+import { normalizeName } from '../values/normalize-name';
 import { SAMPLE_ROW_COUNT, type Row } from './csv-rows';
 
 export interface TableFormat {

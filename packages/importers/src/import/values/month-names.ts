@@ -1,4 +1,4 @@
-import { normalizeName } from './text';
+import { normalizeName } from './normalize-name';
 
 /** No abbreviation means different months in two of these. Finnish ("mar") and Croatian ("lis") would break that. */
 const LOCALES = 'en de es fr it nl pt pl ru uk tr sv da nb ro hu id'.split(' ');
