@@ -1,9 +1,10 @@
 import { groupBy } from '@all-one/domain/arrays';
 import { getCollectionDefinition } from '@all-one/domain/collections';
+import { MINUTE_MS } from '@all-one/domain/dates';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { generateHistory } from '../../../dev/sample-data/generate-history';
-import { buildMutation, MINUTE_MS, startTestApi } from '../test/test-api';
+import { buildMutation, startTestApi } from '../test/test-api';
 
 let api;
 beforeAll(async () => {

@@ -1,4 +1,4 @@
-import type { Clock } from '@all-one/domain/dates';
+import { MINUTE_MS, type Clock } from '@all-one/domain/dates';
 import { MAX_REQUEST_BYTES } from '@all-one/sync/protocol';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
@@ -16,7 +16,7 @@ import { registerSyncRoute } from './sync/sync-route';
 /** Long enough for a 1 MiB body at 100 kbit/s. */
 const REQUEST_TIMEOUT_MS = 100_000;
 
-const CLEANUP_INTERVAL_MS = 10 * 60_000;
+const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
 
 export interface ServerOptions {
   databaseUrl: string;

@@ -3,9 +3,6 @@ import { FakeClock } from '../../../dev/fakes/fake-clock';
 import { runQuery } from '../../../dev/postgres/databases';
 import { startTestServer } from '../../../dev/server/start-test-server';
 
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
-
 export function createEmail() {
   return `${randomUUID()}@example.com`;
 }

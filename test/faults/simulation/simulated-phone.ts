@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { DAY_MS } from '@all-one/domain/dates';
 import { createApiClient, SyncClient } from '@all-one/sync/client';
 import { buildSetWrite, WriteRejectedError } from '@all-one/sync/store';
 import { createSession } from '../../../apps/server/src/auth/sessions';
@@ -85,7 +86,7 @@ export class SimulatedPhone {
   }
 
   shiftClock(dayCount) {
-    this.#clock.advanceTime(dayCount * 86_400_000);
+    this.#clock.advanceTime(dayCount * DAY_MS);
   }
 
   async createBackup() {

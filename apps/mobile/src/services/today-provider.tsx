@@ -1,4 +1,5 @@
 import {
+  MINUTE_MS,
   toInstant,
   toLocalDate,
   toLocalTime,
@@ -8,8 +9,6 @@ import {
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useRequiredContext, useServices } from './contexts';
 import { useProfile } from './profile-provider';
-
-const MINUTE_MS = 60_000;
 
 const NowContext = createContext<Date | null>(null);
 const TodayContext = createContext<LocalDate | null>(null);

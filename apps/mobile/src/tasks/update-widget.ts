@@ -1,6 +1,6 @@
 import { formatDate } from '@all-one/domain/dates';
 import { getHabitDay, isHabitDue } from '@all-one/domain/habits';
-import { calculateWaterToday } from '@all-one/domain/reminders';
+import { calculateWaterToday } from '@all-one/domain/water';
 import { buildDeepLink } from '../navigation/deep-links';
 import type { HomeWidget, WidgetContent, WidgetSummary } from '../services/home-widget';
 import { getColors } from '../ui/theme/colors';

@@ -1,7 +1,6 @@
 import { sumBy } from '@all-one/domain/arrays';
+import { DAY_MS } from '@all-one/domain/dates';
 import { Platform } from 'react-native';
-
-const DAY_MS = 86_400_000;
 
 /** The phone's step counter, as expo-sensors and the StepRecording module expose it. */
 export const motionSensor = {

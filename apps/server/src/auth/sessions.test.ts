@@ -1,6 +1,7 @@
+import { DAY_MS } from '@all-one/domain/dates';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { buildMoodEntry } from '../../../../packages/sync/test/open-test-database';
-import { buildMutation, DAY_MS, startTestApi } from '../../test/test-api';
+import { buildMutation, startTestApi } from '../../test/test-api';
 import { connectDatabase } from '../database/connect-database';
 import { deleteExpiredRows } from '../database/delete-expired-rows';
 

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import { DAY_MS, HOUR_MS } from '@all-one/domain/dates';
 import type { Database } from '../database/tables';
 import { hashToken } from './hashes';
 
-const HOUR_MS = 3_600_000;
-const IDLE_TIMEOUT_MS = 90 * 24 * HOUR_MS;
+const IDLE_TIMEOUT_MS = 90 * DAY_MS;
 
 /** Returns the bearer token. */
 export async function createSession(database: Database, uid: string, now: Date): Promise<string> {

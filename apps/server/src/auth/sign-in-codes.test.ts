@@ -1,5 +1,6 @@
+import { DAY_MS, MINUTE_MS } from '@all-one/domain/dates';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { createEmail, DAY_MS, MINUTE_MS, startTestApi } from '../../test/test-api';
+import { createEmail, startTestApi } from '../../test/test-api';
 
 let api;
 let email;

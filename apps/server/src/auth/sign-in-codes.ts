@@ -1,5 +1,6 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@all-one/domain/accounts';
+import { MINUTE_MS } from '@all-one/domain/dates';
 import { sql } from 'kysely';
 import type { Database } from '../database/tables';
 import { ApiError } from '../http/api-error';
@@ -40,7 +41,7 @@ export async function sendSignInCode(
   const columns = {
     code_hash: calculateHmac(authSecret, `${email} ${code}`),
     attempt_count: 0,
-    expires_at: new Date(clock.now().getTime() + SIGN_IN_CODE_LIFETIME_MINUTES * 60_000),
+    expires_at: new Date(clock.now().getTime() + SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS),
   };
   await database
     .insertInto('sign_in_codes')

@@ -1,10 +1,7 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@all-one/domain/dates';
 import { sql } from 'kysely';
 import type { Database } from '../database/tables';
 import { RateLimitError } from '../http/api-error';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 export const RATE_LIMITS = {
   codes_per_email: { maxCount: 5, windowMs: HOUR_MS },

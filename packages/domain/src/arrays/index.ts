@@ -2,6 +2,13 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
   return items.reduce((total, item) => total + getValue(item), 0);
 }
 
+/** Null when no value is positive. */
+export function averagePositiveValues(values: readonly number[]): number | null {
+  const positiveValues = values.filter((value) => value > 0);
+  if (positiveValues.length === 0) return null;
+  return sumBy(positiveValues, (value) => value) / positiveValues.length;
+}
+
 /** `Map.groupBy`, which Node 20 lacks. Keys and items keep their input order. */
 export function groupBy<Item, Key>(
   items: readonly Item[],

@@ -1,6 +1,7 @@
 import {
   addDays,
   countDaysBetween,
+  isDateInRange,
   type DateRange,
   type LocalDate,
   type Weekday,
@@ -91,6 +92,5 @@ export function formatDateRange(
 export function formatPeriod(period: Period, today: LocalDate, locale: string): string {
   if (period.unit === 'day') return formatRelativeDate(period.startDate, today, locale);
   if (period.unit === 'month') return formatDate(period.startDate, 'monthYear', locale);
-  const isCurrentWeek = period.startDate <= today && today <= period.endDate;
-  return isCurrentWeek ? 'This week' : formatDateRange(period, today, locale);
+  return isDateInRange(today, period) ? 'This week' : formatDateRange(period, today, locale);
 }

@@ -1,3 +1,4 @@
+export * from './durations';
 export * from './format-date';
 export * from './local-date';
 export * from './local-time';

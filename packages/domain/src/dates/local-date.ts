@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { DAY_MS } from './durations';
 
 /** A calendar day as `YYYY-MM-DD`. String comparison orders these chronologically. */
 export type LocalDate = string;
@@ -15,7 +16,6 @@ export interface DateRange {
 export const MIN_DATE: LocalDate = '1900-01-01';
 export const MAX_DATE: LocalDate = '2199-12-31';
 
-const MS_PER_DAY = 86_400_000;
 const EPOCH_WEEKDAY: Weekday = 4;
 
 export function isLocalDate(text: string): boolean {
@@ -27,11 +27,11 @@ export function isLocalDate(text: string): boolean {
 
 /** Days since 1970-01-01. Loops over many days use these integers, because dayjs is slow on Hermes. */
 export function toDayNumber(date: LocalDate): number {
-  return Date.parse(date) / MS_PER_DAY;
+  return Date.parse(date) / DAY_MS;
 }
 
 export function fromDayNumber(dayNumber: number): LocalDate {
-  return new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10);
+  return new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
@@ -60,9 +60,14 @@ export function listWeekdays(weekStart: Weekday): Weekday[] {
   return Array.from({ length: 7 }, (_, index) => (weekStart + index) % 7);
 }
 
-export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
-  const dayCount = countDaysBetween(startDate, endDate) + 1;
-  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
+export function countDaysInRange({ startDate, endDate }: DateRange): number {
+  return countDaysBetween(startDate, endDate) + 1;
+}
+
+export function listDates(range: DateRange): LocalDate[] {
+  return Array.from({ length: countDaysInRange(range) }, (_, index) =>
+    addDays(range.startDate, index),
+  );
 }
 
 export function isDateInRange(date: LocalDate, range: DateRange): boolean {

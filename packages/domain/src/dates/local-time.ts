@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { MINUTE_MS } from './durations';
 import { addDays, type LocalDate } from './local-date';
 
 /** A wall-clock time as `HH:mm`. */
@@ -40,7 +41,7 @@ export function toMinuteOfDay(time: LocalTime): number {
 }
 
 export function fromMinuteOfDay(minuteOfDay: number): LocalTime {
-  return new Date(minuteOfDay * 60_000).toISOString().slice(11, 16);
+  return new Date(minuteOfDay * MINUTE_MS).toISOString().slice(11, 16);
 }
 
 /** The inverse of `toLocalDate` and `toLocalTime`. */

@@ -1,4 +1,4 @@
-import { countDaysBetween, getMonthRange, type LocalDate } from '../dates';
+import { countDaysInRange, getElapsedRange, getMonthRange, type LocalDate } from '../dates';
 import { calculateProgressPercent } from '../numbers';
 import type { Budget, Expense, ExpenseCategory } from './schemas';
 import { sumExpenses } from './totals';
@@ -65,11 +65,10 @@ export function calculateBudgetUsage(
 }
 
 export function calculateBudgetPace(remainingMinor: number, today: LocalDate): BudgetPace {
-  const { startDate, endDate } = getMonthRange(today);
-  const remainingDayCount = countDaysBetween(today, endDate) + 1;
+  const month = getMonthRange(today);
+  const remainingDayCount = countDaysInRange({ startDate: today, endDate: month.endDate });
   return {
-    elapsedFraction:
-      (countDaysBetween(startDate, today) + 1) / (countDaysBetween(startDate, endDate) + 1),
+    elapsedFraction: countDaysInRange(getElapsedRange(month, today)) / countDaysInRange(month),
     remainingDayCount,
     dailyAllowanceMinor: Math.floor(Math.max(0, remainingMinor) / remainingDayCount),
   };

@@ -1,7 +1,7 @@
 import { groupBy, sumBy } from '../arrays';
 import {
   addMonths,
-  countDaysBetween,
+  countDaysInRange,
   getElapsedRange,
   getMonthRange,
   listDates,
@@ -44,8 +44,7 @@ export function calculateDailyAverage(
   range: DateRange,
   today: LocalDate,
 ): number {
-  const { startDate, endDate } = getElapsedRange(range, today);
-  return Math.round(totalMinor / Math.max(1, countDaysBetween(startDate, endDate) + 1));
+  return Math.round(totalMinor / Math.max(1, countDaysInRange(getElapsedRange(range, today))));
 }
 
 /** The largest first, without the categories that have no expense. */

@@ -1,6 +1,7 @@
 import { groupBy, sumBy } from '../arrays';
 import {
   countDaysBetween,
+  countDaysInRange,
   toLocalDate,
   type DateRange,
   type LocalDate,
@@ -38,10 +39,10 @@ export function getGoalRange(goal: CreatedGoal): DateRange {
  * Any value that the line passes during today is on track.
  */
 export function calculateGoalPace(goal: CreatedGoal, today: LocalDate): GoalPace {
-  const { startValue, currentValue, targetValue, deadline } = goal;
-  const { startDate } = getGoalRange(goal);
-  const totalDayCount = countDaysBetween(startDate, deadline) + 1;
-  const elapsedDayCount = Math.max(0, countDaysBetween(startDate, today));
+  const { startValue, currentValue, targetValue } = goal;
+  const range = getGoalRange(goal);
+  const totalDayCount = countDaysInRange(range);
+  const elapsedDayCount = Math.max(0, countDaysBetween(range.startDate, today));
   const remainingDayCount = totalDayCount - elapsedDayCount;
   const getLineValue = (dayCount: number): number =>
     startValue + ((targetValue - startValue) * dayCount) / totalDayCount;

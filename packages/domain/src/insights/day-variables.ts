@@ -52,7 +52,7 @@ function markEvents(
 }
 
 /** In the most used currency, and without recurring expenses, which are not that day's decision. */
-function listDailySpending(days: readonly DailyTotals[]): (number | undefined)[] {
+function listNonRecurringSpending(days: readonly DailyTotals[]): (number | undefined)[] {
   const expenses = days
     .flatMap((day) => day.expenses)
     .filter((expense) => !expense.recurringExpenseId);
@@ -79,7 +79,7 @@ export function buildDayVariables(days: readonly DailyTotals[]): Record<Variable
     steps: splitAtMedian(days.map((day) => day.stepCount || undefined)),
     water: splitAtMedian(days.map((day) => day.waterVolume || undefined)),
     habits: splitAtMedian(days.map(getHabitCompletion)),
-    expenses: splitAtMedian(listDailySpending(days)),
+    expenses: splitAtMedian(listNonRecurringSpending(days)),
     attendance: days.map((day) =>
       day.totalClassCount === 0 ? undefined : day.presentClassCount === day.totalClassCount,
     ),

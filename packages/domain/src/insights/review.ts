@@ -1,9 +1,9 @@
-import { sumBy } from '../arrays';
+import { averagePositiveValues, sumBy } from '../arrays';
 import { calculateAttendancePercent } from '../attendance';
 import type { DailyTotals } from '../daily-totals';
 import {
   addDays,
-  countDaysBetween,
+  countDaysInRange,
   getElapsedRange,
   getTrailingRange,
   isDateInRange,
@@ -37,7 +37,7 @@ export function getReviewRanges(period: Period, today: LocalDate): ReviewRanges 
   const { startDate, endDate } = shiftPeriod(period, -1);
   if (period.endDate < today) return { current, previous: { startDate, endDate } };
 
-  const dayCount = countDaysBetween(current.startDate, current.endDate) + 1;
+  const dayCount = countDaysInRange(current);
   const matchingDate = addDays(startDate, dayCount - 1);
   // 30 days of March are compared with the 30 days that end with February.
   return {
@@ -46,11 +46,9 @@ export function getReviewRanges(period: Period, today: LocalDate): ReviewRanges 
   };
 }
 
-function averageLoggedValues(values: readonly number[]): number | null {
-  const loggedValues = values.filter((value) => value > 0);
-  return loggedValues.length === 0
-    ? null
-    : Math.round(sumBy(loggedValues, (value) => value) / loggedValues.length);
+function calculateRoundedAverage(values: readonly number[]): number | null {
+  const average = averagePositiveValues(values);
+  return average === null ? null : Math.round(average);
 }
 
 function calculateValue(
@@ -60,9 +58,9 @@ function calculateValue(
 ): number | null {
   switch (tracker) {
     case 'steps':
-      return averageLoggedValues(days.map((day) => day.stepCount));
+      return calculateRoundedAverage(days.map((day) => day.stepCount));
     case 'water':
-      return averageLoggedValues(days.map((day) => day.waterVolume));
+      return calculateRoundedAverage(days.map((day) => day.waterVolume));
     case 'workouts':
       return sumBy(days, (day) => day.workoutCount);
     case 'habits':

@@ -5,6 +5,7 @@ import {
   fromMinuteOfDay,
   isDateInRange,
   listDates,
+  MINUTE_MS,
   MINUTES_PER_DAY,
   toInstant,
   toLocalDate,
@@ -14,12 +15,9 @@ import {
 } from '../dates';
 import { isHabitDue, type HabitHistory } from '../habits';
 import type { ResolvedProfile } from '../profile';
-import { getDisplayUnit } from '../units';
-import { calculateWaterDay, type WaterDay, type WaterEntry } from '../water';
+import { calculateWaterToday, type WaterEntry } from '../water';
 import type { ReminderSettings } from './reminder-settings';
 import { REMINDER_TRACKERS, type ReminderTracker } from './schemas';
-
-const MINUTE_MS = 60_000;
 
 export interface ReminderRecords {
   settings: ReminderSettings;
@@ -77,22 +75,6 @@ function listWaterTimes(
       fromMinuteOfDay(minute % MINUTES_PER_DAY),
     );
   });
-}
-
-/** Today's goal is the profile's, so this needs no goal history. */
-export function calculateWaterToday(
-  entries: readonly WaterEntry[],
-  today: LocalDate,
-  profile: ResolvedProfile,
-): WaterDay {
-  return calculateWaterDay(
-    today,
-    entries.filter(({ date }) => date === today),
-    {
-      unit: getDisplayUnit('volume', profile.units),
-      goalHistory: { currentValue: profile.waterGoalMl, changes: [] },
-    },
-  );
 }
 
 function listWaterOccurrences(

@@ -1,4 +1,4 @@
-import { sumBy } from '../arrays';
+import { averagePositiveValues, sumBy } from '../arrays';
 import { listDates, type DateRange, type LocalDate } from '../dates';
 import { calculateDailyGoalStreak, getDailyGoal, type DailyGoalHistory } from '../profile';
 import type { StepDay, StepSource } from './schemas';
@@ -55,11 +55,9 @@ export function listStepTotals(
 
 /** The average excludes days without a count, which are missing data and not zero. */
 export function summarizeStepTotals(totals: readonly StepTotal[]): StepSummary {
-  const countedTotals = totals.filter((total) => total.stepCount > 0);
-  const totalStepCount = sumBy(countedTotals, (total) => total.stepCount);
   return {
-    totalStepCount,
-    averageStepCount: totalStepCount / Math.max(1, countedTotals.length),
+    totalStepCount: sumBy(totals, (total) => total.stepCount),
+    averageStepCount: averagePositiveValues(totals.map((total) => total.stepCount)) ?? 0,
     goalMetDayCount: totals.filter((total) => total.isGoalMet).length,
   };
 }

@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from '../arrays';
+import { averagePositiveValues, groupBy, sumBy } from '../arrays';
 import {
   listDates,
   MINUTES_PER_DAY,
@@ -8,8 +8,13 @@ import {
   type LocalDate,
 } from '../dates';
 import { roundNumber } from '../numbers';
-import { calculateDailyGoalStreak, getDailyGoal, type DailyGoalHistory } from '../profile';
-import { toDisplayValue, type DisplayUnit } from '../units';
+import {
+  calculateDailyGoalStreak,
+  getDailyGoal,
+  type DailyGoalHistory,
+  type ResolvedProfile,
+} from '../profile';
+import { getDisplayUnit, toDisplayValue, type DisplayUnit } from '../units';
 import type { WaterEntry } from './schemas';
 
 export interface WaterSettings {
@@ -55,6 +60,22 @@ export function calculateWaterDay(
   return { date, volume, goalVolume, remainingVolume, isGoalMet: volume >= goalVolume };
 }
 
+/** Today's goal is the profile's, so this needs no goal history. */
+export function calculateWaterToday(
+  entries: readonly WaterEntry[],
+  today: LocalDate,
+  profile: ResolvedProfile,
+): WaterDay {
+  return calculateWaterDay(
+    today,
+    entries.filter(({ date }) => date === today),
+    {
+      unit: getDisplayUnit('volume', profile.units),
+      goalHistory: { currentValue: profile.waterGoalMl, changes: [] },
+    },
+  );
+}
+
 export function listWaterDays(
   entries: readonly WaterEntry[],
   range: DateRange,
@@ -68,11 +89,9 @@ export function listWaterDays(
 
 /** The average excludes days without an entry, which are missing data and not zero. */
 export function summarizeWaterDays(days: readonly WaterDay[]): WaterSummary {
-  const totalVolume = sumBy(days, (day) => day.volume);
-  const loggedDayCount = days.filter((day) => day.volume > 0).length;
   return {
-    totalVolume,
-    averageVolume: loggedDayCount === 0 ? 0 : totalVolume / loggedDayCount,
+    totalVolume: sumBy(days, (day) => day.volume),
+    averageVolume: averagePositiveValues(days.map((day) => day.volume)) ?? 0,
     goalMetDayCount: days.filter((day) => day.isGoalMet).length,
   };
 }

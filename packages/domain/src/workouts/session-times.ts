@@ -1,7 +1,7 @@
+import { HOUR_MS, MINUTE_MS } from '../dates';
 import type { WorkoutSession } from './schemas';
 
-const MINUTE_MS = 60_000;
-const MAX_WORKOUT_DURATION_MS = 6 * 60 * MINUTE_MS;
+const MAX_WORKOUT_DURATION_MS = 6 * HOUR_MS;
 
 type SessionTimes = Pick<WorkoutSession, 'startedAt' | 'finishedAt'>;
 

@@ -26,7 +26,7 @@ export function buildSlotReplacementWrites(
 }
 
 /** Removes the subject with its slots and marks. Its assignments stay. */
-export function buildSubjectRemovalWrites(
+export function buildSubjectRemoveWrites(
   dataStore: DataStore,
   subjectId: string,
 ): Promise<Write[]> {

@@ -2,7 +2,7 @@ import type { StoredRecord } from '@all-one/domain/collections';
 import { buildUpdateWrite } from '@all-one/sync/store';
 import { useCommitWrites, useSession, useToday } from '../../services';
 import { useRequestConfirmation } from '../../ui';
-import { buildSubjectRemovalWrites } from './attendance-writes';
+import { buildSubjectRemoveWrites } from './attendance-writes';
 
 interface SubjectActions {
   archiveSubject: () => Promise<boolean>;
@@ -32,7 +32,7 @@ export function useSubjectActions({ id, name }: StoredRecord<'subjects'>): Subje
         message: 'Its timetable and attendance history are deleted too. Its assignments are kept.',
         confirmLabel: 'Delete',
       });
-      return isConfirmed && commitWrites(await buildSubjectRemovalWrites(dataStore, id));
+      return isConfirmed && commitWrites(await buildSubjectRemoveWrites(dataStore, id));
     },
   };
 }

@@ -84,7 +84,7 @@ export function buildHabitOrderWrites(orderedHabits: readonly StoredRecord<'habi
   );
 }
 
-export async function buildHabitDeleteWrites(
+export async function buildHabitRemoveWrites(
   dataStore: DataStore,
   habitId: string,
 ): Promise<Write[]> {

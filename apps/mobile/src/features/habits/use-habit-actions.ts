@@ -2,7 +2,7 @@ import type { Habit, HabitHistory } from '@all-one/domain/habits';
 import { buildSetWrite } from '@all-one/sync/store';
 import { useCommitWrites, useServices, useSession, useToday } from '../../services';
 import { useRequestConfirmation } from '../../ui';
-import { buildHabitDeleteWrites, buildHabitEditWrites, type HabitEdit } from './habit-writes';
+import { buildHabitRemoveWrites, buildHabitEditWrites, type HabitEdit } from './habit-writes';
 
 interface HabitActions {
   createHabit: (fields: Pick<Habit, 'name' | 'schedule' | 'target'>) => Promise<boolean>;
@@ -41,7 +41,7 @@ export function useHabitActions(): HabitActions {
         message: 'Its whole history is deleted too. An archived habit keeps its history.',
         confirmLabel: 'Delete',
       });
-      return isConfirmed && commitWrites(await buildHabitDeleteWrites(dataStore, id));
+      return isConfirmed && commitWrites(await buildHabitRemoveWrites(dataStore, id));
     },
   };
 }

@@ -1,4 +1,5 @@
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@all-one/domain/accounts';
+import { MINUTE_MS } from '@all-one/domain/dates';
 import { number, object, string } from 'yup';
 import type { Services } from '../../services';
 
@@ -14,7 +15,7 @@ export async function savePendingEmail(
   { secureStorage, clock, reportError }: Services,
   email: string,
 ): Promise<void> {
-  const expiresAtMs = clock.now().getTime() + SIGN_IN_CODE_LIFETIME_MINUTES * 60_000;
+  const expiresAtMs = clock.now().getTime() + SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS;
   await secureStorage
     .setItem(PENDING_SIGN_IN_KEY, JSON.stringify({ email, expiresAtMs }))
     .catch(reportError);

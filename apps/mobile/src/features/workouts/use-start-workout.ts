@@ -1,15 +1,12 @@
 import {
-  getLatestSets,
-  listExerciseHistory,
   planRepeatedExercises,
   planRoutineExercise,
-  type ExerciseSet,
   type ExerciseTemplate,
   type Workout,
   type WorkoutRoutine,
 } from '@all-one/domain/workouts';
 import type { LocalDate } from '@all-one/domain/dates';
-import { buildSetWrite, type DataStore } from '@all-one/sync/store';
+import { buildSetWrite } from '@all-one/sync/store';
 import { useAppNavigation } from '../../navigation/stack';
 import {
   useCommitWrites,
@@ -18,27 +15,8 @@ import {
   useSession,
   useToday,
 } from '../../services';
+import { queryLatestSets } from './query-latest-sets';
 import { useSingleFlight } from './use-single-flight';
-
-const PREFILL_SEARCH_COUNT = 10;
-
-/** The sets last completed for the exercise called `name`, on or before `endDate`. */
-export async function queryLatestSets(
-  dataStore: DataStore,
-  name: string,
-  endDate: LocalDate,
-): Promise<ExerciseSet[]> {
-  const exercises = await dataStore.queryRecords('exercises', {
-    where: { name },
-    dateRange: { endDate },
-    order: 'descending',
-    limit: PREFILL_SEARCH_COUNT,
-  });
-  const sessions = await dataStore.queryRecords('workoutSessions', {
-    ids: exercises.map(({ sessionId }) => sessionId),
-  });
-  return getLatestSets(listExerciseHistory(exercises, sessions));
-}
 
 interface WorkoutStarter {
   openWorkout: (workout: Workout) => void;

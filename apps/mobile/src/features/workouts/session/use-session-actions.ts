@@ -16,7 +16,7 @@ import {
 import { useCommitWrites, useEntryTimeFactory, useServices, useSession } from '../../../services';
 import { useRequestConfirmation } from '../../../ui';
 import type { SessionReference } from '../routes';
-import { queryLatestSets } from '../use-start-workout';
+import { queryLatestSets } from '../query-latest-sets';
 
 interface SessionActions {
   addExercise: (reference: SessionReference, definition: ExerciseDefinition) => Promise<boolean>;
