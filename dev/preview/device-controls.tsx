@@ -105,7 +105,7 @@ function ControlPanel({ services }: { services: BrowserServices }): ReactNode {
   );
 }
 
-/** Operates the fake hardware by hand. */
+/** Manual controls for the fake hardware. */
 export function DeviceControls({ services }: { services: BrowserServices }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (

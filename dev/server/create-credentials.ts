@@ -4,7 +4,7 @@ import { createSession } from '../../apps/server/src/auth/sessions';
 import { findOrCreateUser } from '../../apps/server/src/auth/users';
 import type { Database } from '../../apps/server/src/database/tables';
 
-/** A session made directly in the database, so that many can be made without meeting a rate limit. */
+/** Inserts a session directly into the database, so that no rate limit applies. */
 export async function createCredentials(
   database: Database,
   email: string = `${randomUUID()}@example.com`,

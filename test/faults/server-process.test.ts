@@ -148,7 +148,7 @@ it('accepts a code from one instance on another that started at the same time', 
   });
 });
 
-it('answers the request in flight, then exits with 0, on SIGTERM', async () => {
+it('completes the request in flight, then exits with 0, on SIGTERM', async () => {
   const server = await startServer();
   const phone = await openPhone(await signInByEmail(), getLatestUrl);
   const lockingClient = new pg.Client(database.url);

@@ -12,7 +12,7 @@ beforeAll(async () => {
 });
 afterAll(() => api.stop());
 
-it('answers /health with security headers', async () => {
+it('responds to /health with security headers', async () => {
   expect(await api.sendRequest('GET', '/health')).toMatchObject({
     status: 200,
     headers: {
@@ -25,7 +25,7 @@ it('answers /health with security headers', async () => {
 it.each([
   { path: '/unknown', status: 404, code: 'not_found' },
   { path: '/v1/users/%zz/sync', status: 400, code: 'invalid_request' },
-])('answers $path in the error format', async ({ path, status, code }) => {
+])('responds to $path in the error format', async ({ path, status, code }) => {
   expect(await api.sendRequest('POST', path)).toMatchObject({
     status,
     body: { error: { code, message: expect.any(String) } },

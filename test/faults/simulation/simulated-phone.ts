@@ -141,7 +141,7 @@ export class SimulatedPhone {
     try {
       this.#undoWrites = (await this.database.dataStore.writeBatch(writes)).undoWrites;
     } catch (error) {
-      // A schedule also holds writes that the phone itself refuses, such as an update of a removed goal.
+      // A schedule also holds writes that the phone itself rejects, such as an update of a removed goal.
       if (error instanceof WriteRejectedError) return;
       throw error;
     }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAppNavigation } from './stack';
 
-/** Leaves a detail screen once `useRecord` reports that its record is gone. */
+/** Closes a detail screen once `record`, the result of `useRecord`, is null. */
 export function useCloseWhenDeleted(record: object | null | undefined): void {
   const navigation = useAppNavigation();
   const shouldClose = useIsFocused() && record === null;

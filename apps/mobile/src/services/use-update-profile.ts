@@ -12,7 +12,7 @@ export function useUpdateProfile(): (patch: RecordPatch<'profile'>) => Promise<b
   const { clock } = useServices();
 
   return (patch) => {
-    // Steps keep midnight, whatever the profile's dayStartHour.
+    // Step dates change at midnight, regardless of the profile's dayStartHour.
     const dates = {
       stepGoal: toLocalDate(clock.now()),
       waterGoalMl: toLocalDate(clock.now(), profile.dayStartHour),

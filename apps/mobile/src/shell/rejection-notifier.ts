@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useIsForeground, useServices, useSession } from '../services';
 
-/** Tells the user when the server has refused a change. A refusal in the background waits for the foreground. */
+/** Shows a toast for rejected mutations. In the background, it is deferred until the foreground. */
 export function RejectionNotifier(): null {
   const { toasts, reportError } = useServices();
   const session = useSession();

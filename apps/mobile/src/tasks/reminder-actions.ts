@@ -5,7 +5,7 @@ import type { TaskContext } from './task-context';
 
 const MAX_ANSWERED_ID_COUNT = 100;
 
-// The records cannot tell a second delivery after an undo from a first delivery.
+// The records do not distinguish a second delivery after an undo from a first delivery.
 const ANSWERED_REMINDER_IDS: LocalSetting<string[]> = {
   key: 'answeredReminderIds',
   defaultValue: [],

@@ -31,7 +31,7 @@ async function listNonEmptyTables() {
 describe.each([...USER_ROUTES, { method: 'DELETE', path: '/v1/auth/sessions/current' }])(
   '$method $path',
   ({ method, path }) => {
-    it.each([undefined, 'unknown'])('answers 401 for the token %s', async (token) => {
+    it.each([undefined, 'unknown'])('returns 401 for the token %s', async (token) => {
       const { uid } = await api.createUser();
 
       expect(await api.sendRequest(method, path.replace(':uid', uid), { token })).toMatchObject({
@@ -43,7 +43,7 @@ describe.each([...USER_ROUTES, { method: 'DELETE', path: '/v1/auth/sessions/curr
 );
 
 it.each(USER_ROUTES)(
-  "answers 403 to $method $path with another user's uid",
+  "returns 403 for $method $path with another user's uid",
   async ({ method, path }) => {
     const [user, otherUser] = [await api.createUser(), await api.createUser()];
 
@@ -59,7 +59,7 @@ describe('a session', () => {
     { idleMs: 90 * DAY_MS - 1, expected: 200 },
     { idleMs: 90 * DAY_MS, expected: 401 },
   ])(
-    'answers $expected when it has been idle for $idleMs ms since its last use',
+    'returns $expected when it has been idle for $idleMs ms since its last use',
     async ({ idleMs, expected }) => {
       const user = await api.createUser();
       api.clock.advanceTime(60 * DAY_MS);

@@ -32,7 +32,7 @@ function sendWrongCodes(attemptCount) {
 }
 
 describe('requesting a code', () => {
-  it('answers a known address as it does an unknown one', async () => {
+  it('returns the same response for a known and an unknown address', async () => {
     const user = await api.createUser();
 
     const responses = [await api.requestCode(user.email), await api.requestCode(email)];
@@ -50,7 +50,7 @@ describe('requesting a code', () => {
     'a@example.com\r\nBcc: b@example.com',
     `${'a'.repeat(250)}@example.com`,
     5,
-  ])('refuses the address %j', async (address) => {
+  ])('rejects the address %j', async (address) => {
     expect(await api.requestCode(address)).toMatchObject({
       status: 400,
       body: { error: { code: 'invalid_request' } },
@@ -78,7 +78,7 @@ describe('requesting a code', () => {
     { minuteCount: 59, expected: { status: 429, headers: { 'retry-after': '60' } } },
     { minuteCount: 60, expected: { status: 202 } },
   ])(
-    'answers a sixth request after $minuteCount minutes with $expected.status',
+    'returns $expected.status for a sixth request after $minuteCount minutes',
     async ({ minuteCount, expected }) => {
       await sendConcurrently(5, () => api.requestCode(email));
       api.clock.advanceTime(minuteCount * MINUTE_MS);
@@ -87,7 +87,7 @@ describe('requesting a code', () => {
     },
   );
 
-  it('allows 1,000 codes per IP address, whatever X-Forwarded-For says', async () => {
+  it('allows 1,000 codes per IP address, regardless of X-Forwarded-For', async () => {
     await api.requestCode(email);
     await api.runSql(`UPDATE rate_limits SET count = 999 WHERE name = 'codes_per_ip'`);
 
@@ -100,7 +100,7 @@ describe('requesting a code', () => {
 });
 
 describe('an SMTP outage', () => {
-  it('answers 503 mail_unavailable', async () => {
+  it('returns 503 mail_unavailable', async () => {
     api.mailer.isAvailable = false;
 
     expect(await api.requestCode(email)).toMatchObject({
@@ -136,7 +136,7 @@ describe('verifying a code', () => {
     expect(response).toMatchObject({ status: 201, body: { uid } });
   });
 
-  it("refuses another address's code", async () => {
+  it("rejects another address's code", async () => {
     expect(await api.verifyCode(createEmail(), await obtainCode())).toMatchObject({
       status: 401,
       body: { error: { code: 'invalid_code' } },
@@ -152,7 +152,7 @@ describe('verifying a code', () => {
   it.each([
     { ageMs: 10 * MINUTE_MS - 1, expected: 201 },
     { ageMs: 10 * MINUTE_MS, expected: 401 },
-  ])('answers $expected for a code that is $ageMs ms old', async ({ ageMs, expected }) => {
+  ])('returns $expected for a code that is $ageMs ms old', async ({ ageMs, expected }) => {
     const code = await obtainCode();
     api.clock.advanceTime(ageMs);
 
@@ -163,7 +163,7 @@ describe('verifying a code', () => {
     { failureCount: 4, expected: 201 },
     { failureCount: 5, expected: 401 },
   ])(
-    'answers $expected for the right code after $failureCount concurrent wrong ones',
+    'returns $expected for the right code after $failureCount concurrent wrong ones',
     async ({ failureCount, expected }) => {
       const code = await obtainCode();
       await sendWrongCodes(failureCount);
@@ -177,7 +177,7 @@ describe('verifying a code', () => {
     { failureCount: 20, delayMs: 0, expected: 429 },
     { failureCount: 20, delayMs: DAY_MS, expected: 201 },
   ])(
-    'answers $expected for a new code $delayMs ms after $failureCount failures',
+    'returns $expected for a new code $delayMs ms after $failureCount failures',
     async ({ failureCount, delayMs, expected }) => {
       await obtainCode();
       await sendWrongCodes(failureCount);

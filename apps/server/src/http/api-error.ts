@@ -15,7 +15,7 @@ const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   mail_unavailable: 503,
 };
 
-/** Thrown to answer a request with an error. It also rolls back the transaction that it passes through. */
+/** Thrown to send an error response. It also rolls back the transaction that it passes through. */
 export class ApiError extends Error {
   readonly statusCode: number;
 

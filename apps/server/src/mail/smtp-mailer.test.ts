@@ -21,7 +21,7 @@ it('delivers the code to the one address', async () => {
   ]);
 });
 
-it('rejects when the SMTP server never answers', async () => {
+it('rejects when the SMTP server never responds', async () => {
   const silentServer = createServer().listen(0, '127.0.0.1');
   onTestFinished(() => void silentServer.close());
   await once(silentServer, 'listening');

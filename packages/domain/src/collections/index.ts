@@ -13,7 +13,7 @@ import { stepCollections } from '../steps/schemas';
 import { waterCollections } from '../water/schemas';
 import { workoutCollections } from '../workouts/schemas';
 
-/** Rises when a release adds a collection, a field or an enum value. */
+/** Incremented when a release adds a collection, a field or an enum value. */
 export const SCHEMA_VERSION = 1;
 
 const COLLECTIONS = {

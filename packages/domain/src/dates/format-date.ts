@@ -78,7 +78,7 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate, locale: st
   );
 }
 
-// Built by hand because Hermes lacks Intl.DateTimeFormat.formatRange.
+// Concatenated, because Hermes lacks Intl.DateTimeFormat.formatRange.
 export function formatDateRange(
   { startDate, endDate }: DateRange,
   today: LocalDate,

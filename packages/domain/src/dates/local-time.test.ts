@@ -23,7 +23,7 @@ describe('toLocalDate', () => {
 });
 
 describe('toInstant', () => {
-  it('places a time before dayStartHour on the next calendar day', () => {
+  it('assigns a time before dayStartHour to the next calendar day', () => {
     expect(toInstant('2027-01-14', '00:30', 3).toISOString()).toBe('2027-01-15T00:30:00.000Z');
   });
 });

@@ -69,7 +69,7 @@ function removeUnpairedWeeks(
   return [conditions.filter(isInPairedWeek), outcomes.filter(isInPairedWeek)];
 }
 
-function* answerQuestion(
+function* evaluateQuestion(
   question: PatternQuestion,
   variables: Record<VariableName, DailySeries>,
 ): Generator<void, PatternResult> {
@@ -97,13 +97,13 @@ function* answerQuestion(
   return { question, table, status: isFound ? 'found' : 'not_found' };
 }
 
-/** Answers every question. It yields after each short step, so that the caller can handle input in between. */
+/** Evaluates every question. It yields after each short step, so that the caller can handle input in between. */
 export function* findPatterns(days: readonly DailyTotals[]): Generator<void, PatternResult[]> {
   const variables = buildDayVariables(days);
   const results: PatternResult[] = [];
   for (const question of PATTERN_QUESTIONS) {
     yield;
-    results.push(yield* answerQuestion(question, variables));
+    results.push(yield* evaluateQuestion(question, variables));
   }
   return results;
 }

@@ -90,8 +90,8 @@ function listWaterOccurrences(
   const drinkTimesMs = waterEntries
     .map(({ loggedAt }) => Date.parse(loggedAt))
     .filter((timeMs) => timeMs <= now.getTime());
-  // A drink answers the reminders before it, and one that follows within half an interval.
-  const answeredUntilMs = Math.max(0, ...drinkTimesMs) + (water.intervalMinutes / 2) * MINUTE_MS;
+  // A drink suppresses the reminders before it, and one that follows within half an interval.
+  const suppressedUntilMs = Math.max(0, ...drinkTimesMs) + (water.intervalMinutes / 2) * MINUTE_MS;
   return listDates(range)
     .flatMap((date) => listWaterTimes(water, date))
     .map((triggerTime) => ({
@@ -100,7 +100,7 @@ function listWaterOccurrences(
       items: [],
     }))
     .filter(
-      ({ date, triggerTime }) => date >= firstDate && triggerTime.getTime() > answeredUntilMs,
+      ({ date, triggerTime }) => date >= firstDate && triggerTime.getTime() > suppressedUntilMs,
     );
 }
 

@@ -5,7 +5,7 @@ import { MAX_FILE_BYTES } from '../import/files/file-limits';
 import type { ExportFile, ReadRecords } from './export-types';
 
 export const BACKUP_FORMAT = 'all-one-backup';
-/** Rises when the structure around the records changes. `SCHEMA_VERSION` covers the records. */
+/** Incremented when the structure around the records changes. `SCHEMA_VERSION` covers the records. */
 export const BACKUP_VERSION = 1;
 
 export async function buildBackupFile(readRecords: ReadRecords, now: Date): Promise<ExportFile> {
@@ -22,7 +22,7 @@ export async function buildBackupFile(readRecords: ReadRecords, now: Date): Prom
   const name = `${BACKUP_FORMAT}-${toLocalDate(now)}.json`;
   const bytes = strToU8(JSON.stringify(backup));
   if (bytes.length <= MAX_FILE_BYTES) return { name, mimeType: 'application/json', bytes };
-  // The importer would refuse the plain file, but its limit for the content of a zip is five times higher.
+  // The importer would reject the plain file, but its limit for the content of a zip is five times higher.
   return {
     name: `${name}.zip`,
     mimeType: 'application/zip',

@@ -14,7 +14,7 @@ export function buildImportId(...keyParts: (string | number)[]): string {
 /**
  * Like `buildImportId`, but each repetition of a key gets its own id, so identical rows stay separate.
  * An entry's date as `prefix` keeps consecutive rows on one index page: with random ids, a large
- * import outgrows SQLite's page cache and slows down.
+ * import exceeds SQLite's page cache and slows down.
  */
 export function createIdGenerator(): (prefix: string, ...keyParts: (string | number)[]) => string {
   const countByBaseId = new Map<string, number>();

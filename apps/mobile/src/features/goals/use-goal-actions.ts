@@ -17,7 +17,7 @@ export type StoredGoal = StoredRecord<'goals'>;
 interface GoalActions {
   createGoal: (goal: Goal) => Promise<boolean>;
   updateGoal: (goal: StoredGoal, fields: Partial<Goal>) => Promise<boolean>;
-  /** Asks first. */
+  /** Asks for confirmation first. */
   deleteGoal: (goal: StoredGoal) => Promise<boolean>;
   addProgress: (goal: StoredGoal, amount: number, date?: LocalDate) => Promise<boolean>;
 }

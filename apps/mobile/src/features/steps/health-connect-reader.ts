@@ -47,7 +47,7 @@ export class HealthConnectReader {
     await this.refreshCounts();
   }
 
-  /** A failed read leaves sync on, because a quota error cannot be told from other errors. */
+  /** A failed read leaves sync on, because a quota error is indistinguishable from other errors. */
   async refreshCounts(): Promise<void> {
     const { healthConnect, clock, isForeground, reportError } = this.services;
     const now = clock.now();
@@ -65,7 +65,7 @@ export class HealthConnectReader {
     }
   }
 
-  /** Resolves to whether `access` is granted. Otherwise it switches sync off and tells the user. */
+  /** Resolves to whether `access` is granted. Otherwise it disables sync and shows a toast. */
   private async confirmAccess(access: HealthConnectAccess): Promise<boolean> {
     if (access === 'granted') return true;
     await this.localSettings.setValue(IS_HEALTH_CONNECT_ENABLED, false);

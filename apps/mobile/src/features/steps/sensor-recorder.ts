@@ -15,7 +15,7 @@ const LAST_WINDOW: LocalSetting<QueryWindow | null> = {
 };
 
 export interface SensorState {
-  /** Undefined until the system has answered. */
+  /** Undefined until the first `getPermission` resolves. */
   permission?: PedometerPermission;
   /** Whether steps taken while the app is closed are missing. */
   isForegroundOnly: boolean;

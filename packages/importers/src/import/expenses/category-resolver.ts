@@ -19,7 +19,7 @@ const KEYWORDS: Partial<Record<ExpenseCategory, RegExp>> = {
   fun: /entertain|leisure|hobb|game/,
 };
 
-/** Maps the file's category names to ours, with a question for each one that is not ours. */
+/** Maps the file's category names to `ExpenseCategory`, with a question for each unknown name. */
 export function createCategoryResolver(builder: PreviewBuilder): (text: string) => ExpenseCategory {
   const categoryByName = new Map<string, ExpenseCategory>(
     EXPENSE_CATEGORIES.map((category) => [category, category]),

@@ -31,7 +31,7 @@ const ENCODING_OPTIONS = [
   { value: 'euc-kr', label: 'Korean' },
 ];
 
-/** Banks still write legacy code pages, which cannot be told apart reliably. `parseImportFile` applies the answer. */
+/** Banks still write legacy code pages, which cannot be detected reliably. `parseImportFile` applies the answer. */
 export function askEncoding(builder: PreviewBuilder): void {
   builder.askQuestion({
     id: 'encoding',

@@ -128,7 +128,7 @@ function suggestCurrencyColumn(
   );
 }
 
-/** Goes by the header's names where the cells agree with them, and otherwise by the cells alone. */
+/** Uses the header's names where the cells match them, and otherwise only the cells. */
 export function suggestColumns(
   { header, columnNames: names, rows }: Table,
   builder: PreviewBuilder,

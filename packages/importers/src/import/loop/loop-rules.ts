@@ -57,7 +57,7 @@ function resolveSchedule(habit: LoopHabit, builder: PreviewBuilder): HabitSchedu
   return timesPerWeek === 7 ? DAILY_SCHEDULE : { ...DAILY_SCHEDULE, timesPerWeek };
 }
 
-/** Loop's target applies to the habit's whole interval, and ours to a day. */
+/** Loop's target applies to the habit's whole interval, and a `HabitTarget` to a day. */
 function resolveDailyAmount(habit: LoopHabit, builder: PreviewBuilder): number {
   const amount = readNumber(habit, 'Target Value');
   if (amount === undefined) {

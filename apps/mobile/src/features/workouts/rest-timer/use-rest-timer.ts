@@ -21,7 +21,7 @@ export const REST_DURATION_SECONDS: LocalSetting<number> = {
   key: 'restDurationSeconds',
   defaultValue: REST_SECONDS.default,
 };
-// Android reports `denied` before the first request, so the permission state cannot tell this.
+// Android reports `denied` before the first request, so this cannot be derived from the permission state.
 export const HAS_REQUESTED_PERMISSION: LocalSetting<boolean> = {
   key: 'hasRequestedRestNotifications',
   defaultValue: false,

@@ -25,7 +25,7 @@ interface SessionActions {
     versions: { before: WorkoutSession; after: WorkoutSession },
   ) => Promise<boolean>;
   finishWorkout: (workout: Workout, options: { completesFilledSets: boolean }) => Promise<boolean>;
-  /** Asks first. */
+  /** Asks for confirmation first. */
   deleteWorkout: (workout: Workout) => Promise<boolean>;
 }
 
