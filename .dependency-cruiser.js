@@ -53,7 +53,7 @@ export default {
         pathNot: [
           '/node_modules/',
           `${SRC}/ui/`,
-          '^packages/domain/src/(arrays|dates|money|numbers|trackers|units|validation)/',
+          '^packages/domain/src/(arrays|dates|money|numbers|text|trackers|units|validation)/',
         ],
       },
     ),
