@@ -27,7 +27,7 @@ export interface AttendancePeriodSummary {
 }
 
 /** The present and absent marks of `subjects`, without those on a holiday or within the starting counts. */
-export function listCountedMarks({ subjects, marks, holidays }: MarkRecords): AttendanceMark[] {
+function listCountedMarks({ subjects, marks, holidays }: MarkRecords): AttendanceMark[] {
   const subjectById = new Map(subjects.map((subject) => [subject.id, subject]));
   return marks.filter(({ subjectId, date, status }) => {
     const subject = subjectById.get(subjectId);

@@ -1,3 +1,3 @@
 export * from './patterns';
-export { calculateRateDifference, type ContingencyTable } from './permutation-test';
+export type { ContingencyTable } from './permutation-test';
 export * from './review';

@@ -23,7 +23,7 @@ export interface PatternQuestion {
   usesPreviousDay?: boolean;
 }
 
-export const PATTERN_QUESTIONS: readonly PatternQuestion[] = [
+const PATTERN_QUESTIONS: readonly PatternQuestion[] = [
   { outcome: 'mood', condition: 'workouts' },
   { outcome: 'mood', condition: 'steps' },
   { outcome: 'mood', condition: 'water' },

@@ -28,7 +28,7 @@ export const SET_TYPES = ['warmUp', 'drop', 'failure'] as const;
 export type SetType = (typeof SET_TYPES)[number];
 
 export const MAX_SET_COUNT = 50;
-export const MAX_ROUTINE_EXERCISE_COUNT = 40;
+const MAX_ROUTINE_EXERCISE_COUNT = 40;
 
 export const SET_FIELD_RANGES = {
   repCount: { min: 1, max: 999 },

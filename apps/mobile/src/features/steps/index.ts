@@ -3,5 +3,3 @@ export { stepScreens } from './screens';
 export { StepGoalSheet } from './step-goal-sheet';
 export { StepTrackingProvider } from './step-tracking-provider';
 export { StepsTile } from './steps-tile';
-export { useCalendarToday } from './use-calendar-today';
-export { useStepTotals } from './use-steps';

@@ -1,5 +1,4 @@
 export { getWorkoutTitle } from './labels';
 export { RestEndNotifier } from './rest-timer/rest-end-notifier';
 export { workoutScreens } from './screens';
-export { useWorkouts } from './use-workouts';
 export { WorkoutsTile } from './workouts-tile';

@@ -3,7 +3,7 @@ import { ImportError } from '../import-error';
 const BYTES_PER_MB = 1024 * 1024;
 
 export const MAX_FILE_BYTES = 20 * BYTES_PER_MB;
-export const MAX_EXPANDED_BYTES = 100 * BYTES_PER_MB;
+const MAX_EXPANDED_BYTES = 100 * BYTES_PER_MB;
 
 export function assertFileSize(byteCount: number): void {
   if (byteCount > MAX_FILE_BYTES)
