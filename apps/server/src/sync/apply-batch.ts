@@ -7,7 +7,7 @@ import {
 } from '@all-one/sync/protocol';
 import { isMutationId, parseMutation, type UncheckedMutation } from './parse-mutation';
 
-export const MAX_RECORDS_PER_USER = 500_000;
+const MAX_RECORDS_PER_USER = 500_000;
 
 export interface ChangedRecord {
   collection: string;

@@ -4,7 +4,7 @@ import type { Database } from '../database/tables';
 import type { AppliedBatch, RejectionCodeById } from './apply-batch';
 import type { SyncPosition } from './cursor';
 
-export const MAX_PAGE_RECORD_COUNT = 2000;
+const MAX_PAGE_RECORD_COUNT = 2000;
 const MAX_PAGE_BYTES = 512 * 1024;
 
 export interface LockedUser extends SyncPosition {

@@ -1,5 +1,5 @@
 export * from './api-client';
 export * from './auth-service';
-export { SYNC_TIMEOUT_MS, type SyncCredentials } from './send-sync-request';
+export type { SyncCredentials } from './send-sync-request';
 export * from './sync-client';
 export * from './sync-scheduler';
