@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useServices } from '../services';
-import { MIN_TOUCH_SIZE, radius } from '../ui';
+import { MAX_CONSTRAINED_FONT_SCALE, MIN_TOUCH_SIZE, radius, Text } from '../ui';
 
 export function SnackbarHost(): ReactNode {
   const { snackbar } = useServices();
@@ -28,7 +28,9 @@ export function SnackbarHost(): ReactNode {
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
     >
-      {text}
+      <Text variant="label" color="background" maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
+        {text}
+      </Text>
     </Snackbar>
   );
 }

@@ -3,7 +3,17 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { SignInAgainButton } from '../features/sign-in';
 import { useIsFirstPullComplete, useIsOffline, useSession } from '../services';
-import { Icon, radius, Row, spacing, Text, useFormatter, usePalette, type IconName } from '../ui';
+import {
+  Icon,
+  MAX_CONSTRAINED_FONT_SCALE,
+  radius,
+  Row,
+  spacing,
+  Text,
+  useFormatter,
+  usePalette,
+  type IconName,
+} from '../ui';
 
 function Banner({
   icon,
@@ -14,7 +24,12 @@ function Banner({
   return (
     <Row gap="sm" style={[styles.banner, { backgroundColor: palette.divider }]}>
       <Icon name={icon} size={18} color="text" />
-      <Text variant="label" aria-live="polite" style={styles.text}>
+      <Text
+        variant="label"
+        aria-live="polite"
+        maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+        style={styles.text}
+      >
         {text}
       </Text>
       {children}

@@ -50,7 +50,13 @@ export function AssignmentFormScreen({
       onDelete={assignment && (() => deleteAssignment(assignment))}
     >
       <Card>
-        <TextField control={form.control} name="title" label="Title" autoFocus={!assignment} />
+        <TextField
+          control={form.control}
+          name="title"
+          label="Title"
+          placeholder="Essay, lab report…"
+          autoFocus={!assignment}
+        />
       </Card>
       <RowGroup>
         <DateField control={form.control} name="dueDate" label="Due date" />

@@ -11,7 +11,7 @@ import {
   ProgressBar,
   Row,
   spacing,
-  Text,
+  TitleRow,
   Touchable,
   useFormatter,
 } from '../../ui';
@@ -45,13 +45,9 @@ export function AttendanceMeter({
   const content = (
     <Column gap="md">
       <Row gap="xs">
-        <Column fills>
-          <Text weight="semibold">{title}</Text>
-          <Text variant="caption" color="textSecondary">
-            {caption}
-          </Text>
-        </Column>
-        <Figure variant="title" value={percentText} color={warningColor} />
+        <TitleRow title={title} caption={caption}>
+          <Figure variant="title" value={percentText} color={warningColor} />
+        </TitleRow>
         {onPress && <Icon name="chevron-right" size={20} color="textSecondary" />}
       </Row>
       <ProgressBar

@@ -78,8 +78,8 @@ export function AttendanceScreen({ navigation }: RouteProps<'Attendance'>): Reac
           header={
             items.length > 0 && (
               <>
-                {records.slots.length > 0 && <TodayClasses records={records} />}
                 <OverallCard counts={sumCounts(items.map(({ counts }) => counts))} />
+                {records.slots.length > 0 && <TodayClasses records={records} />}
               </>
             )
           }

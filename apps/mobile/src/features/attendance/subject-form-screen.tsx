@@ -55,6 +55,7 @@ export function SubjectFormScreen({ route }: RouteProps<'SubjectForm'>): ReactNo
           control={control}
           name="name"
           label="Subject name"
+          placeholder="Biology, History…"
           autoCapitalize="words"
           autoFocus={!subject}
         />

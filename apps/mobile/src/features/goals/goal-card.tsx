@@ -3,13 +3,12 @@ import { memo, type ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/stack';
 import {
   Card,
-  Column,
   Figure,
   IconBadge,
   Row,
   spacing,
   Tag,
-  Text,
+  TitleRow,
   Touchable,
   useFormatter,
 } from '../../ui';
@@ -41,17 +40,16 @@ export const GoalCard = memo(function GoalCard({
       >
         <Row gap="md">
           <IconBadge name={CATEGORY_ICONS[goal.category]} />
-          <Column fills>
-            <Text weight="semibold">{goal.title}</Text>
-            <Text variant="caption" color="textSecondary">
-              {CATEGORY_LABELS[goal.category]} · {statusText}
-            </Text>
-          </Column>
-          {isAchieved ? (
-            <Tag icon="check-bold" label={percentText} />
-          ) : (
-            <Figure variant="title" value={percentText} />
-          )}
+          <TitleRow
+            title={goal.title}
+            caption={`${CATEGORY_LABELS[goal.category]} · ${statusText}`}
+          >
+            {isAchieved ? (
+              <Tag icon="check-bold" label={percentText} />
+            ) : (
+              <Figure variant="title" value={percentText} />
+            )}
+          </TitleRow>
         </Row>
       </Touchable>
       {!isAchieved && (

@@ -48,7 +48,7 @@ function SummaryCard({ goals }: { goals: readonly Goal[] }): ReactNode {
           </Text>
           <Figure value={averagePercent === null ? '—' : formatPercent(averagePercent)} />
         </Column>
-        <Row gap="xl">
+        <Row gap="xl" style={{ marginLeft: 'auto' }}>
           <Stat value={formatNumber(activeCount)} label="active" align="flex-end" />
           <Stat value={formatNumber(achievedCount)} label="achieved" align="flex-end" />
         </Row>

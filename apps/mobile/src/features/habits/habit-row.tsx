@@ -91,5 +91,5 @@ export const HabitRow = memo(function HabitRow({
 
 const styles = StyleSheet.create({
   row: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingTop: 6, paddingBottom: 10 },
-  completion: { paddingRight: spacing.sm, paddingTop: 2 },
+  completion: { paddingRight: spacing.sm, paddingTop: 6 },
 });

@@ -8,6 +8,7 @@ import {
   EmptyState,
   IconButton,
   ListRow,
+  Row,
   Screen,
   SectionedList,
   useFormatter,
@@ -43,7 +44,7 @@ export function OrganizeHabitsScreen(): ReactNode {
         />
       );
     return (
-      <>
+      <Row>
         <IconButton
           icon="arrow-up"
           accessibilityLabel={`Move ${habit.name} up`}
@@ -62,7 +63,7 @@ export function OrganizeHabitsScreen(): ReactNode {
           accessibilityLabel={`Archive ${habit.name}`}
           onPress={() => toggleArchived(habit)}
         />
-      </>
+      </Row>
     );
   }
 

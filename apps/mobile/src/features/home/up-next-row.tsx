@@ -11,6 +11,7 @@ import {
   Checkbox,
   Column,
   IconBadge,
+  MAX_CONSTRAINED_FONT_SCALE,
   MIN_TOUCH_SIZE,
   Row,
   spacing,
@@ -24,6 +25,8 @@ import { useMarkActions } from '../attendance';
 import { buildHabitDoneWrite, formatRules } from '../habits';
 
 const MIN_TITLE_WIDTH = 140;
+/** Leaves room for a checkbox beside the title at 320 points wide. */
+const MAX_TITLE_BASIS = 192;
 
 interface RowFrameProps extends PropsWithChildren {
   tracker: UpNextItem['tracker'];
@@ -40,10 +43,13 @@ function RowFrame({
   children,
 }: RowFrameProps): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const flexBasis = Math.min(MIN_TITLE_WIDTH * fontScale, MAX_TITLE_BASIS);
   return (
     <Row wraps justify="flex-end" style={styles.row}>
-      <Row accessible gap="md" style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-        <IconBadge name={TRACKER_STYLES[tracker].icon} size={36} />
+      <Row accessible gap="md" style={[styles.titles, { flexBasis }]}>
+        {fontScale <= MAX_CONSTRAINED_FONT_SCALE && (
+          <IconBadge name={TRACKER_STYLES[tracker].icon} size={36} />
+        )}
         <Column fills>
           <Text weight="medium" numberOfLines={2}>
             {title}

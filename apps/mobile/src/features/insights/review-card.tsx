@@ -74,7 +74,7 @@ function TrackerRow({ row }: { row: ReviewRow }): ReactNode {
         .join(', ')}
       onPress={() => navigation.navigate(TRACKER_ROUTES[tracker])}
       figures={
-        <Column align="flex-end">
+        <Column align="flex-end" style={{ maxWidth: '100%', marginLeft: 'auto' }}>
           <Text variant="heading" isFigure>
             {formatValue(value)}
           </Text>

@@ -9,7 +9,7 @@ import {
 } from '@all-one/domain/dates';
 import { calculateDailyMoods, type Mood, type MoodEntry } from '@all-one/domain/mood';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Card,
   Column,
@@ -69,6 +69,7 @@ interface MoodCalendarProps {
 
 export function MoodCalendar({ range, entries, onPressDate }: MoodCalendarProps): ReactNode {
   const { formatWeekday, weekStart } = useFormatter();
+  const weekdayStyle = useWindowDimensions().fontScale > 1 ? 'narrowWeekday' : 'weekday';
   const moodByDate = calculateDailyMoods(entries);
   const { startDate } = getWeekRange(range.startDate, weekStart);
   const { endDate } = getWeekRange(range.endDate, weekStart);
@@ -88,7 +89,7 @@ export function MoodCalendar({ range, entries, onPressDate }: MoodCalendarProps)
               maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
               style={styles.weekday}
             >
-              {formatWeekday(weekday, 'weekday')}
+              {formatWeekday(weekday, weekdayStyle)}
             </Text>
           ))}
         </Row>

@@ -30,6 +30,7 @@ export function MoodSearchScreen(): ReactNode {
             label="Search notes"
             isLabelHidden
             icon="magnify"
+            fillColor="surface"
             placeholder="Search your notes"
             returnKeyType="search"
             autoFocus

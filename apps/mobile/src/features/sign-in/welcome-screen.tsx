@@ -8,6 +8,7 @@ import {
   Button,
   Column,
   IconBadge,
+  MAX_CONSTRAINED_FONT_SCALE,
   radius,
   Row,
   spacing,
@@ -51,7 +52,13 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactNode 
               style={[styles.cell, { backgroundColor: palette.surface }]}
             >
               <IconBadge name={TRACKER_STYLES[tracker].icon} color={tracker} size={48} isFilled />
-              <Text variant="caption" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
+              <Text
+                variant="caption"
+                weight="semibold"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+              >
                 {TRACKER_STYLES[tracker].title}
               </Text>
             </Column>
@@ -85,6 +92,12 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.xl, padding: spacing.lg },
   grid: { alignSelf: 'center', width: '100%', maxWidth: 326 },
-  cell: { flexGrow: 1, flexBasis: '30%', paddingVertical: spacing.lg, borderRadius: radius.md },
+  cell: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.lg,
+    borderRadius: radius.md,
+  },
   footer: { padding: spacing.lg },
 });

@@ -8,6 +8,8 @@ import { MAX_CONSTRAINED_FONT_SCALE, radius, spacing, usePalette } from '../them
 const PLOT_HEIGHT = 120;
 const Y_AXIS_WIDTH = 40;
 const X_LABEL_WIDTH = 88;
+/** The width that a weekday label needs at a font scale of 1, with its gap. */
+const MIN_X_LABEL_SPACING = 30;
 const TOOLTIP_HEIGHT = 24;
 
 /** `position` runs from 0 at the left edge of the plot to 1 at the right. */
@@ -53,6 +55,11 @@ export function ChartFrame({
     numberOfLines: 1,
     maxFontSizeMultiplier: MAX_CONSTRAINED_FONT_SCALE,
   } as const;
+  const maxXLabelScale = clampNumber(
+    width / (xLabels.length * MIN_X_LABEL_SPACING),
+    1,
+    MAX_CONSTRAINED_FONT_SCALE,
+  );
 
   return (
     <Pressable
@@ -83,6 +90,7 @@ export function ChartFrame({
         <Text
           key={position}
           {...labelProps}
+          maxFontSizeMultiplier={maxXLabelScale}
           align="center"
           style={[styles.xLabel, { left: `${position * 100}%` }]}
         >

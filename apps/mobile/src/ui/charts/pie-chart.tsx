@@ -71,7 +71,7 @@ export function PieChart({
           valueKey="value"
           colorKey="color"
         >
-          <Pie.Chart innerRadius="64%" startAngle={-90}>
+          <Pie.Chart innerRadius="70%" startAngle={-90}>
             {() => (
               <>
                 <Pie.Slice />

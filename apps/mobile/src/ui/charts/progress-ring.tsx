@@ -97,7 +97,7 @@ export function RingSummary({
     >
       <ProgressRing
         progress={(percent ?? 0) / 100}
-        size={isNarrow ? 108 : 124}
+        size={isNarrow && fontScale <= 1 ? 108 : 124}
         accessibilityLabel={accessibilityLabel}
       >
         <Icon name={icon} />

@@ -22,12 +22,14 @@ export interface ButtonProps {
   onPress: () => void;
   /** Needed when `label` does not say what the button acts on. */
   accessibilityLabel?: string;
-  variant?: 'filled' | 'tinted' | 'text';
+  /** `surface` replaces `tinted` outside a card, where the tint has too little contrast. */
+  variant?: 'filled' | 'tinted' | 'surface' | 'text';
   size?: keyof typeof SIZES;
   icon?: IconName;
   disabled?: boolean;
   /** Shares a row's width with its siblings. */
   fills?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -39,11 +41,15 @@ export function Button({
   icon,
   disabled,
   fills,
+  maxFontSizeMultiplier,
 }: ButtonProps): ReactNode {
   const palette = usePalette();
-  const backgroundColor = { filled: palette.accent, tinted: palette.accentTint, text: undefined }[
-    variant
-  ];
+  const backgroundColor = {
+    filled: palette.accent,
+    tinted: palette.accentTint,
+    surface: palette.surface,
+    text: undefined,
+  }[variant];
   const contentColor = variant === 'filled' ? 'onAccent' : 'accent';
   const verticalSlop = Math.max(0, (MIN_TOUCH_SIZE - SIZES[size].minHeight) / 2);
   return (
@@ -60,6 +66,7 @@ export function Button({
         weight="semibold"
         color={contentColor}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
       >
         {label}
       </Text>

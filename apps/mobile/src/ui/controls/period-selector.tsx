@@ -92,7 +92,7 @@ export function PeriodSelector({
 const styles = StyleSheet.create({
   selector: { columnGap: spacing.md },
   units: { flexGrow: 1, maxWidth: '100%' },
-  stepperContainer: { flexGrow: 1, flexBasis: 156 },
+  stepperContainer: { flexGrow: 1, flexBasis: 148 },
   // The buttons' touch areas are wider than their icons; the negative margins reclaim that space.
   stepper: { marginHorizontal: -spacing.md },
   label: { marginHorizontal: -spacing.lg, pointerEvents: 'none' },

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { spacing, type ColorName } from '../theme';
+import { calculateFigureFontSize } from './figure-font-size';
 import { Column, Row } from './stacks';
 import { Text } from './text';
 
@@ -13,7 +14,12 @@ interface FigureProps {
 /** A headline value with a smaller suffix: "1,400 ml". */
 export function Figure({ value, suffix, variant = 'display', color }: FigureProps): ReactNode {
   return (
-    <Text variant={variant} color={color} isFigure>
+    <Text
+      variant={variant}
+      color={color}
+      isFigure
+      style={{ fontSize: calculateFigureFontSize(value, variant) }}
+    >
       {value}
       {suffix !== undefined && (
         <>
@@ -42,8 +48,18 @@ interface StatProps {
 /** A value above its caption, which a screen reader reads as one phrase. */
 export function Stat({ value, label, color, align }: StatProps): ReactNode {
   return (
-    <Column accessible aria-label={`${value} ${label}`} align={align}>
-      <Text variant="heading" color={color} isFigure>
+    <Column
+      accessible
+      aria-label={`${value} ${label}`}
+      align={align}
+      style={{ maxWidth: '100%', marginLeft: align === 'flex-end' ? 'auto' : 0 }}
+    >
+      <Text
+        variant="heading"
+        color={color}
+        isFigure
+        style={{ fontSize: calculateFigureFontSize(value, 'heading') }}
+      >
         {value}
       </Text>
       <Text variant="caption" color="textSecondary">

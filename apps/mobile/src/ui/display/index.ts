@@ -4,3 +4,4 @@ export * from './icon';
 export * from './stacks';
 export * from './tag';
 export * from './text';
+export * from './title-row';

@@ -17,7 +17,7 @@ export function FieldFrame({
   children,
 }: PropsWithChildren<{ label?: string; errorMessage?: string }>): ReactNode {
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       {label !== undefined && (
         <Text variant="label" color="textSecondary">
           {label}

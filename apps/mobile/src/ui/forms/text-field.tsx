@@ -12,6 +12,7 @@ import {
   spacing,
   TEXT_VARIANTS,
   usePalette,
+  type ColorName,
   type IconName,
   type TextVariant,
 } from '../theme';
@@ -29,6 +30,8 @@ export interface TextInputProps extends Omit<NativeTextInputProps, 'style' | 'on
   suffix?: string;
   /** A button inside the field. */
   action?: ReactNode;
+  /** The default suits a field on a card or a sheet. */
+  fillColor?: ColorName;
   onBlur?: () => void;
 }
 
@@ -42,6 +45,7 @@ export function TextInput({
   prefix,
   suffix,
   action,
+  fillColor = 'background',
   onBlur,
   ...inputProps
 }: TextInputProps): ReactNode {
@@ -62,7 +66,7 @@ export function TextInput({
         style={[
           styles.box,
           {
-            backgroundColor: palette.background,
+            backgroundColor: palette[fillColor],
             borderColor: errorMessage ? palette.error : focusBorderColor,
           },
           !action && styles.boxWithoutAction,

@@ -5,6 +5,9 @@ import { Touchable, type TouchableProps } from '../controls';
 import { Icon, Row, Text } from '../display';
 import { radius, spacing, usePalette, type ColorName } from '../theme';
 
+const MIN_CONTENT_WIDTH = 88;
+const SUBTITLE_LINE_COUNT = 3;
+
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
   title: string;
   titleColor?: ColorName;
@@ -40,7 +43,11 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
-  const contentStyle = [styles.content, control === undefined && styles.contentWithoutControl];
+  const contentStyle = [
+    styles.content,
+    { flexBasis: MIN_CONTENT_WIDTH * fontScale },
+    control === undefined && styles.contentWithoutControl,
+  ];
   const content = (
     <>
       {leading}
@@ -50,7 +57,11 @@ export function ListRow({
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="caption" color="textSecondary" numberOfLines={3}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={Math.ceil(SUBTITLE_LINE_COUNT * fontScale)}
+            >
               {subtitle}
             </Text>
           )}
@@ -67,7 +78,7 @@ export function ListRow({
   );
 
   return (
-    <Row style={[styles.row, { backgroundColor: palette.surface }]}>
+    <Row wraps justify="flex-end" style={[styles.row, { backgroundColor: palette.surface }]}>
       {onPress ? (
         <Touchable
           accessibilityLabel={accessibilityLabel}
@@ -154,7 +165,8 @@ export function RowGroup({ children }: PropsWithChildren): ReactNode {
 const styles = StyleSheet.create({
   row: { paddingRight: spacing.xs },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

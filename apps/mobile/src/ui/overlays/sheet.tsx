@@ -5,7 +5,7 @@ import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls';
 import { Row, Text } from '../display';
-import { spacing, usePalette } from '../theme';
+import { MAX_CONSTRAINED_FONT_SCALE, spacing, usePalette } from '../theme';
 import { ModalPortal } from './modal-host';
 
 interface SheetProps {
@@ -43,7 +43,11 @@ export function Sheet({
             ]}
           >
             <Row justify="space-between" style={styles.header}>
-              <Text variant="heading" role="heading">
+              <Text
+                variant="heading"
+                role="heading"
+                maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+              >
                 {title}
               </Text>
               <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />

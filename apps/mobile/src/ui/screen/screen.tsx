@@ -5,8 +5,17 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton, type ButtonProps } from '../controls';
 import { Row, Text } from '../display';
-import { AccentProvider, radius, spacing, usePalette, type AccentName } from '../theme';
+import {
+  AccentProvider,
+  MAX_CONSTRAINED_FONT_SCALE,
+  radius,
+  spacing,
+  usePalette,
+  type AccentName,
+} from '../theme';
 import { ScreenFocusContext } from './screen-focus-context';
+
+const MAX_LARGE_TITLE_LENGTH = 20;
 
 /** App-wide content that the focused screen lays out. */
 export interface ScreenSlots {
@@ -42,7 +51,6 @@ export function Screen({
   const slots = useContext(ScreenSlotsContext);
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const backgroundColor = palette.background;
   const keyboardOffset = { opened: insets.bottom };
 
   return (
@@ -52,7 +60,7 @@ export function Screen({
           style={[
             styles.fill,
             {
-              backgroundColor,
+              backgroundColor: palette.background,
               paddingTop: insets.top,
               paddingLeft: insets.left,
               paddingRight: insets.right,
@@ -75,7 +83,9 @@ export function Screen({
               />
             )}
             <Text
-              variant="title"
+              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+              weight="bold"
+              maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
               role="heading"
               numberOfLines={title.includes(' ') ? 2 : 1}
               adjustsFontSizeToFit
@@ -97,7 +107,13 @@ export function Screen({
               {isFocused && slots.snackbar}
               {floatingButton && (
                 <View style={styles.floatingButton}>
-                  <Button variant="filled" size="large" icon="plus" {...floatingButton} />
+                  <Button
+                    variant="filled"
+                    size="large"
+                    icon="plus"
+                    maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+                    {...floatingButton}
+                  />
                 </View>
               )}
             </KeyboardStickyView>
@@ -107,7 +123,11 @@ export function Screen({
               offset={keyboardOffset}
               style={[
                 styles.footer,
-                { backgroundColor, paddingBottom: insets.bottom + spacing.md },
+                {
+                  backgroundColor: palette.surface,
+                  borderColor: palette.divider,
+                  paddingBottom: insets.bottom + spacing.md,
+                },
               ]}
             >
               {footer}
@@ -121,7 +141,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { minHeight: 56, paddingHorizontal: spacing.xs },
+  header: { minHeight: 56, padding: spacing.xs },
   headerWithoutButton: { paddingLeft: spacing.lg },
   overlay: { position: 'absolute', left: spacing.sm, right: spacing.sm },
   floatingButton: {
@@ -130,5 +150,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     boxShadow: '0 2px 8px rgba(0, 0, 0, 0.24)',
   },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

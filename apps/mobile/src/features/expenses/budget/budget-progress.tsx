@@ -80,6 +80,8 @@ export function BudgetProgress({
           <Row
             accessible
             aria-label={`Today is ${formatPercent(pace.elapsedFraction * 100)} through the month`}
+            // Lets the label overhang the ends of the bar, which keeps it centred under the marker.
+            style={{ marginHorizontal: -spacing.md }}
           >
             <View style={{ flexGrow: pace.elapsedFraction }} />
             <Text variant="caption" weight="semibold">

@@ -36,6 +36,7 @@ export function SearchExpensesScreen(): ReactNode {
           label="Search notes"
           isLabelHidden
           icon="magnify"
+          fillColor="surface"
           placeholder="Search notes"
           returnKeyType="search"
           autoFocus

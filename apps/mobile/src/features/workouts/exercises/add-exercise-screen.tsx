@@ -50,6 +50,7 @@ export function AddExerciseScreen({ navigation, route }: RouteProps<'AddExercise
           label="Exercise name"
           isLabelHidden
           icon="magnify"
+          fillColor="surface"
           placeholder="Search, or type a new name"
           maxLength={MAX_NAME_LENGTH}
           autoCorrect={false}

@@ -51,7 +51,8 @@ export function NewExerciseCard({
       <Button
         variant="filled"
         icon="plus"
-        label={`Add ${name}`}
+        label="Add"
+        accessibilityLabel={`Add ${name}`}
         onPress={() => onAdd({ name, ...form.getValues() })}
       />
     </Card>

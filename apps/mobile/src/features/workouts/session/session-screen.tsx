@@ -70,7 +70,7 @@ export function SessionScreen({ navigation, route }: RouteProps<'WorkoutSession'
             action={{ label: 'Add exercise', onPress: openExercisePicker }}
           />
         ) : (
-          <Button icon="plus" label="Add exercise" onPress={openExercisePicker} />
+          <Button icon="plus" variant="surface" label="Add exercise" onPress={openExercisePicker} />
         )}
       </ScrollContent>
     </Screen>
