@@ -1,6 +1,6 @@
 import { buildSetWrite } from '@all-one/sync/store';
 import { buildBudgetWrite } from '../src/features/expenses/expense-writes';
-import { renderApp, runAndFlush } from './render-app';
+import { renderOffline } from './render-app';
 
 /** By default a food expense in USD, on the date of `DEFAULT_NOW`. */
 export function buildExpense(amountMinor, fields = {}) {
@@ -17,9 +17,6 @@ export function buildBudget(amountMinor, fields = {}) {
   return buildBudgetWrite({ amountMinor, currency: 'USD', startDate: '2027-01-01', ...fields });
 }
 
-/** Opens Expenses with `records` synced, then takes the device offline. */
-export async function renderExpenses(records = [], options = {}) {
-  const app = await renderApp({ initialRoute: 'Expenses', records, ...options });
-  await runAndFlush(() => app.device.setOnline(false));
-  return app;
+export function renderExpenses(records, options) {
+  return renderOffline('Expenses', records, options);
 }

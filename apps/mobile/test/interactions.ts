@@ -6,6 +6,14 @@ export function getButton(name) {
   return screen.getByRole('button', { name });
 }
 
+export function getCheckbox(name) {
+  return screen.getByRole('checkbox', { name });
+}
+
+export function getRadio(name) {
+  return screen.getByRole('radio', { name });
+}
+
 /** Gestures are recognized by native code, so this fires the event that a completed swipe causes. */
 export function swipeRow(row) {
   return runAndFlush(() => fireEvent(row, 'swipeableOpen'));

@@ -103,3 +103,10 @@ export async function renderApp({
     },
   };
 }
+
+/** Renders the app, then disconnects the device once `records` have been pulled. */
+export async function renderOffline(initialRoute, records = [], options = {}) {
+  const app = await renderApp({ initialRoute, records, ...options });
+  await runAndFlush(() => app.device.setOnline(false));
+  return app;
+}

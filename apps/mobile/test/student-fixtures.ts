@@ -1,5 +1,4 @@
 import { buildSetWrite } from '@all-one/sync/store';
-import { renderApp, runAndFlush } from './render-app';
 
 /** The weekdays of DEFAULT_NOW, Thursday 2027-01-14, and of the next day. */
 export const TODAY_WEEKDAY = 4;
@@ -35,11 +34,4 @@ export function buildMarks({ presentCount, totalCount, date = '2027-01-04' }) {
 export function buildAssignment({ title = 'Essay', dueDate = '2027-01-15', ...fields } = {}) {
   const doneAt = fields.doneDate && `${fields.doneDate}T12:00:00.000Z`;
   return buildSetWrite('assignments', title, { title, dueDate, doneAt, ...fields });
-}
-
-/** Renders the app, then disconnects the device once `records` have been pulled. */
-export async function renderOffline(initialRoute, records = [], options = {}) {
-  const app = await renderApp({ initialRoute, records, ...options });
-  await runAndFlush(() => app.device.setOnline(false));
-  return app;
 }

@@ -26,7 +26,7 @@ describe('the sync banner', () => {
     expect(screen.getByText('Offline – changes will sync')).toBeOnTheScreen();
   });
 
-  it('shows "Can\'t sync" when the server refuses the request', async () => {
+  it('shows "Can\'t sync" when the server rejects the request', async () => {
     const { user, device } = await renderApp();
     device.apiClient.forcedResponse = buildHttpError(409, 'unsupported_schema_version');
 

@@ -28,7 +28,7 @@ async function pushForResults(...mutations) {
 it.each([
   { idLength: 128, expected: 'applied' },
   { idLength: 129, expected: 'invalid_record' },
-])('answers $expected for a record id of $idLength characters', async ({ idLength, expected }) => {
+])('returns $expected for a record id of $idLength characters', async ({ idLength, expected }) => {
   expect(
     await pushForResults(
       buildMutation(user, `moodEntries/${'x'.repeat(idLength)}`, { data: buildMoodEntry() }),
@@ -41,7 +41,7 @@ it.each([
   { name: '2,001 characters', note: 'x'.repeat(2001), expected: 'invalid_record' },
   { name: 'NUL', note: '\u0000', expected: 'invalid_record' },
   { name: 'a lone surrogate', note: '\udc00', expected: 'invalid_record' },
-])('answers $expected for a note with $name', async ({ note, expected }) => {
+])('returns $expected for a note with $name', async ({ note, expected }) => {
   expect(
     await pushForResults(buildMutation(user, 'moodEntries/a', { data: buildMoodEntry({ note }) })),
   ).toEqual([expected]);
@@ -50,7 +50,7 @@ it.each([
 it.each([
   { byteCount: 16_384, expected: 'applied' },
   { byteCount: 16_385, expected: 'invalid_record' },
-])('answers $expected for a record of $byteCount bytes', async ({ byteCount, expected }) => {
+])('returns $expected for a record of $byteCount bytes', async ({ byteCount, expected }) => {
   const timestamp = '2027-01-14T09:00:00.000Z';
   const data = buildMoodEntry({
     tagIds: Array(100).fill('x'.repeat(128)),
@@ -66,7 +66,7 @@ it.each([
 it.each([
   { mutationCount: 500, expected: 200 },
   { mutationCount: 501, expected: 400 },
-])('answers $expected for a batch of $mutationCount', async ({ mutationCount, expected }) => {
+])('returns $expected for a batch of $mutationCount', async ({ mutationCount, expected }) => {
   expect((await api.sendSync(user, { mutations: buildEntryMutations(mutationCount) })).status).toBe(
     expected,
   );
@@ -75,7 +75,7 @@ it.each([
 it.each([
   { byteCount: 1_048_576, expected: 200 },
   { byteCount: 1_048_577, expected: 413 },
-])('answers $expected for a body of $byteCount bytes', async ({ byteCount, expected }) => {
+])('returns $expected for a body of $byteCount bytes', async ({ byteCount, expected }) => {
   const body = JSON.stringify({ schemaVersion: 1, cursor: null, mutations: [] }).padEnd(byteCount);
 
   const response = await api.sendRequest('POST', `/v1/users/${user.uid}/sync`, {
@@ -92,7 +92,7 @@ it.each([
   { name: 'sync_requests_per_user', usedCount: 300, expected: 429 },
   { name: 'mutations_per_user', usedCount: 299_999, expected: 200 },
   { name: 'mutations_per_user', usedCount: 300_000, expected: 429 },
-])('answers $expected when $name stands at $usedCount', async ({ name, usedCount, expected }) => {
+])('returns $expected when $name is at $usedCount', async ({ name, usedCount, expected }) => {
   await api.sendSync(user);
   await api.runSql('UPDATE rate_limits SET count = $1 WHERE subject = $2 AND name = $3', [
     usedCount,

@@ -163,7 +163,7 @@ describe('pulling', () => {
     { name: 'ahead of the server', alterCursor: (cursor) => `${cursor}0` },
     { name: 'from another epoch', alterCursor: (cursor) => `x${cursor}` },
     { name: 'empty', alterCursor: () => '' },
-  ])('answers 409 for a cursor that is $name', async ({ alterCursor }) => {
+  ])('returns 409 for a cursor that is $name', async ({ alterCursor }) => {
     const { cursor } = await pushMutations();
 
     expect(await api.sendSync(user, { cursor: alterCursor(cursor) })).toMatchObject({
@@ -172,7 +172,7 @@ describe('pulling', () => {
     });
   });
 
-  it('answers 409 for a newer schemaVersion', async () => {
+  it('returns 409 for a newer schemaVersion', async () => {
     expect(await api.sendSync(user, { schemaVersion: 999 })).toMatchObject({
       status: 409,
       body: { error: { code: 'unsupported_schema_version' } },

@@ -33,7 +33,7 @@ function isSyncRecord(record: unknown): boolean {
   );
 }
 
-// Checked by hand because yup is too slow for the 91,000 records of a ten-year first sync.
+// Checked without a schema, because yup is too slow for the 91,000 records of a ten-year first sync.
 function isResponseTo(body: unknown, { mutations }: SyncRequest): body is SyncResponse {
   return (
     isJsonObject(body) &&

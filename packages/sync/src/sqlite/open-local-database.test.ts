@@ -72,7 +72,7 @@ describe('another app version', () => {
     });
   });
 
-  it('refuses a file with newer migrations', async () => {
+  it('rejects a file with newer migrations', async () => {
     const connection = openNodeSqlConnection();
     await connection.executeScript('PRAGMA user_version = 99');
 

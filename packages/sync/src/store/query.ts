@@ -5,6 +5,7 @@ import {
   type RecordData,
 } from '@all-one/domain/collections';
 import type { DateRange } from '@all-one/domain/dates';
+import { foldCaseAndAccents } from '@all-one/domain/text';
 import type { JsonObject } from '../protocol';
 import type { FieldOfType } from './writes';
 
@@ -60,17 +61,10 @@ export function getIndexValues(collection: string, data: JsonObject): IndexValue
   };
 }
 
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 export function matchesSearch(record: UntypedRecord, { search }: UntypedQuery): boolean {
   if (!search) return true;
   const text = getTextField(record, search.field);
-  return text !== undefined && normalizeSearchText(text).includes(normalizeSearchText(search.text));
+  return text !== undefined && foldCaseAndAccents(text).includes(foldCaseAndAccents(search.text));
 }
 
 export function matchesQuery(

@@ -26,7 +26,7 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
   async function requestUnlock(): Promise<void> {
     const result = await deviceLock.authenticateUser();
     if (result === 'failed') return;
-    // Removing the passcode requires knowing it, and staying locked would strand the unsynced entries.
+    // Removing the passcode requires knowing it, and staying locked would make the unsynced entries inaccessible.
     if (result === 'no_screen_lock')
       snackbar.showMessage({
         text: 'The app lock won’t work until this phone has a passcode again.',

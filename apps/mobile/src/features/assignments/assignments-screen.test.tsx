@@ -1,14 +1,10 @@
 import { screen, within } from '@testing-library/react-native';
-import { getButton } from '../../../test/interactions';
-import { advanceTime } from '../../../test/render-app';
-import { buildAssignment, buildSubject, renderOffline } from '../../../test/student-fixtures';
+import { getButton, getCheckbox } from '../../../test/interactions';
+import { advanceTime, renderOffline } from '../../../test/render-app';
+import { buildAssignment, buildSubject } from '../../../test/student-fixtures';
 
 function getTab(name) {
   return screen.getByRole('tab', { name });
-}
-
-function getCheckbox(name) {
-  return screen.getByRole('checkbox', { name });
 }
 
 function getRing() {

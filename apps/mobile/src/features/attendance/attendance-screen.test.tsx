@@ -1,8 +1,8 @@
 import { buildSetWrite } from '@all-one/sync/store';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getButton, pickDate } from '../../../test/interactions';
-import { runAndFlush } from '../../../test/render-app';
-import { buildMarks, buildSubject, renderOffline } from '../../../test/student-fixtures';
+import { renderOffline, runAndFlush } from '../../../test/render-app';
+import { buildMarks, buildSubject } from '../../../test/student-fixtures';
 
 describe('subject card', () => {
   it.each([

@@ -87,7 +87,7 @@ export const ClassRow = memo(function ClassRow({ timetabledClass }: ClassRowProp
 
 const styles = StyleSheet.create({
   row: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.sm },
-  // The titles take the spare width, so the buttons grow only once they wrap to their own line.
+  // The titles take the remaining width, so the buttons grow only once they wrap to their own line.
   titles: { flexGrow: 100, flexShrink: 1 },
   buttons: { flexGrow: 1, maxWidth: '100%' },
   button: {

@@ -1,4 +1,4 @@
-import { countDaysBetween } from '@all-one/domain/dates';
+import { countDaysInRange } from '@all-one/domain/dates';
 import type { ReactNode } from 'react';
 import type { RouteProps } from '../../navigation/stack';
 import { useRecords } from '../../services';
@@ -37,7 +37,7 @@ export function HolidaysScreen({ navigation }: RouteProps<'Holidays'>): ReactNod
                 ? formatRelativeDate(holiday.startDate)
                 : formatDateRange(holiday)
             }
-            value={formatCount(countDaysBetween(holiday.startDate, holiday.endDate) + 1, 'day')}
+            value={formatCount(countDaysInRange(holiday), 'day')}
             onPress={() => navigation.navigate('HolidayForm', { holiday })}
           />
         )}

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { getButton, pickDate, pickTime } from '../../../test/interactions';
+import { renderOffline } from '../../../test/render-app';
 import {
   buildAssignment,
   buildMarks,
   buildSlot,
   buildSubject,
-  renderOffline,
 } from '../../../test/student-fixtures';
 
 async function openSubject(records = [], subjectFields = {}) {

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { getButton, pickDate } from '../../../test/interactions';
-import { advanceTime, runAndFlush, TEST_EMAIL } from '../../../test/render-app';
+import { getButton, getRadio, pickDate } from '../../../test/interactions';
+import { advanceTime, renderOffline, runAndFlush, TEST_EMAIL } from '../../../test/render-app';
 import {
   buildAssignment,
   buildMarks,
   buildSlot,
   buildSubject,
-  renderOffline,
   TODAY_WEEKDAY,
   TOMORROW_WEEKDAY,
 } from '../../../test/student-fixtures';
@@ -14,10 +13,6 @@ import { buildClassMarkWrite } from './attendance-writes';
 
 function renderTimetable(slotFields, options) {
   return renderOffline('Attendance', [buildSubject(), buildSlot(slotFields)], options);
-}
-
-function getRadio(name) {
-  return screen.getByRole('radio', { name });
 }
 
 describe('marking a timetabled class', () => {

@@ -1,4 +1,4 @@
-import { countDaysBetween, type LocalDate } from '@all-one/domain/dates';
+import { countDaysInRange, type LocalDate } from '@all-one/domain/dates';
 import {
   calculateGoalPace,
   getGoalRange,
@@ -51,7 +51,7 @@ export function GoalPaceCard({
   const formatValue = (value: number): string => formatGoalValue(goal, value, formatter);
   const getEndOfDayPosition = (date: LocalDate): number =>
     clampNumber(
-      (countDaysBetween(startDate, date) + 1) / (countDaysBetween(startDate, endDate) + 1),
+      countDaysInRange({ startDate, endDate: date }) / countDaysInRange({ startDate, endDate }),
       0,
       1,
     );

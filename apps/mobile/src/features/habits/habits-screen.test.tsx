@@ -1,17 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getButton } from '../../../test/interactions';
-import { advanceTime, renderApp, runAndFlush } from '../../../test/render-app';
+import { getButton, getCheckbox, getRadio } from '../../../test/interactions';
+import { advanceTime, renderOffline, runAndFlush } from '../../../test/render-app';
 import { buildHabit } from '../../../test/habit-records';
 
 // Offline, on Thursday 2027-01-14 unless `now` is given.
-async function renderHabits(records = [], options = {}) {
-  const app = await renderApp({ initialRoute: 'Habits', records, ...options });
-  await runAndFlush(() => app.device.setOnline(false));
-  return app;
+function renderHabits(records, options) {
+  return renderOffline('Habits', records, options);
 }
-
-const getCheckbox = (name) => screen.getByRole('checkbox', { name });
-const getRadio = (name) => screen.getByRole('radio', { name });
 
 describe('checks', () => {
   it('keeps an offline check across a restart', async () => {

@@ -1,4 +1,5 @@
 import { countComparedDays, type PatternResult } from '@all-one/domain/insights';
+import { capitalizeFirstLetter } from '@all-one/domain/text';
 import type { ReactNode } from 'react';
 import {
   Card,
@@ -26,7 +27,7 @@ function RateBar({ label, outcomeCount, dayCount, color }: RateBarProps): ReactN
     <Column gap="xs" accessible>
       <Row gap="sm" align="flex-end" justify="space-between">
         <Text variant="label">
-          {label.charAt(0).toUpperCase() + label.slice(1)}{' '}
+          {capitalizeFirstLetter(label)}{' '}
           <Text variant="caption" color="textSecondary">
             {formatNumber(outcomeCount)} of {formatCount(dayCount, 'day')}
           </Text>

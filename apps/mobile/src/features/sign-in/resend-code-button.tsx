@@ -3,7 +3,7 @@ import { useServices } from '../../services';
 import { Button } from '../../ui';
 import { requestSignInCode } from './auth-requests';
 
-/** An address gets five codes an hour, which repeated taps would use up. */
+/** An address gets five codes an hour, which repeated taps would exhaust. */
 const RESEND_DELAY_MS = 30_000;
 
 export function ResendCodeButton({ email }: { email: string }): ReactNode {

@@ -1,33 +1,25 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getButton } from '../../../test/interactions';
 import { healthConnectApp, motionSensor, renderAppWithAdapters } from '../../../test/native-mocks';
 import { advanceTime, runAndFlush } from '../../../test/render-app';
+import { getSwitch, setSwitch } from '../../../test/switches';
+
+const SYNC_LABEL = 'Sync Health Connect';
 
 function renderSteps(options = {}) {
   return renderAppWithAdapters({ initialRoute: 'Steps', now: '2027-01-14T14:40:00', ...options });
-}
-
-// getByRole does not recognize Android's native switch.
-function getSwitch() {
-  return screen
-    .getAllByLabelText('Sync Health Connect')
-    .find(({ props }) => props.role === 'switch');
-}
-
-function setSync(isOn) {
-  return runAndFlush(() => fireEvent(getSwitch(), 'valueChange', isOn));
 }
 
 describe('turning sync on', () => {
   it('requests read access to Steps only', async () => {
     await renderSteps();
 
-    await setSync(true);
+    await setSwitch(SYNC_LABEL, true);
 
     expect(healthConnectApp.grantedPermissions).toEqual([
       { accessType: 'read', recordType: 'Steps' },
     ]);
-    expect(getSwitch()).toHaveProp('on', true);
+    expect(getSwitch(SYNC_LABEL)).toHaveProp('on', true);
   });
 
   it.each([
@@ -38,9 +30,9 @@ describe('turning sync on', () => {
     Object.assign(healthConnectApp, state);
     const { device } = await renderSteps();
 
-    await setSync(true);
+    await setSwitch(SYNC_LABEL, true);
 
-    expect(getSwitch()).toHaveProp('on', false);
+    expect(getSwitch(SYNC_LABEL)).toHaveProp('on', false);
     expect(device.toasts.shownToasts).toMatchObject([{ message: expected }]);
   });
 
@@ -64,7 +56,7 @@ describe('reading', () => {
       await renderSteps();
       await runAndFlush(() => motionSensor.addSteps(sensorCount));
 
-      await setSync(true);
+      await setSwitch(SYNC_LABEL, true);
 
       expect(screen.getByText(expected)).toBeOnTheScreen();
     },
@@ -74,7 +66,7 @@ describe('reading', () => {
     healthConnectApp.stepCountsByDate = { '2026-12-15': 100, '2026-12-16': 200 };
     const { queryRecords } = await renderSteps();
 
-    await setSync(true);
+    await setSwitch(SYNC_LABEL, true);
 
     expect(await queryRecords('stepDays')).toMatchObject([
       { date: '2026-12-16', stepCount: 200, source: 'healthConnect' },
@@ -83,7 +75,7 @@ describe('reading', () => {
 
   it('initializes the client again in a new process', async () => {
     const { restartApp } = await renderSteps();
-    await setSync(true);
+    await setSwitch(SYNC_LABEL, true);
 
     Object.assign(healthConnectApp, {
       isInitialized: false,
@@ -96,7 +88,7 @@ describe('reading', () => {
 
   it('reads at most once a minute', async () => {
     const { resumeAppAt } = await renderSteps();
-    await setSync(true);
+    await setSwitch(SYNC_LABEL, true);
 
     await resumeAppAt('2027-01-14T14:40:59');
 
@@ -105,9 +97,9 @@ describe('reading', () => {
 
   it('stops when sync is turned off', async () => {
     await renderSteps();
-    await setSync(true);
+    await setSwitch(SYNC_LABEL, true);
 
-    await setSync(false);
+    await setSwitch(SYNC_LABEL, false);
     await advanceTime(120_000);
 
     expect(healthConnectApp.readCount).toBe(1);
@@ -115,24 +107,24 @@ describe('reading', () => {
 
   it('leaves sync on after a quota error', async () => {
     await renderSteps();
-    await setSync(true);
+    await setSwitch(SYNC_LABEL, true);
 
     healthConnectApp.readError = new Error('API call quota exceeded');
     await advanceTime(60_000);
 
     expect(healthConnectApp.readCount).toBe(2);
-    expect(getSwitch()).toHaveProp('on', true);
+    expect(getSwitch(SYNC_LABEL)).toHaveProp('on', true);
   });
 
   it('switches sync off and continues with the sensor when access is revoked', async () => {
     const { resumeAppAt } = await renderSteps();
-    await setSync(true);
+    await setSwitch(SYNC_LABEL, true);
 
     healthConnectApp.grantedPermissions = [];
     await resumeAppAt('2027-01-14T15:00:00');
     await runAndFlush(() => motionSensor.addSteps(250));
 
-    expect(getSwitch()).toHaveProp('on', false);
+    expect(getSwitch(SYNC_LABEL)).toHaveProp('on', false);
     expect(screen.getByText('250 of 8,000')).toBeOnTheScreen();
   });
 });

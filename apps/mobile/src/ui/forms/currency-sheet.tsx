@@ -1,4 +1,5 @@
 import { CURRENCIES, type CurrencyCode } from '@all-one/domain/money';
+import { foldCaseAndAccents } from '@all-one/domain/text';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,7 +18,7 @@ interface CurrencySheetProps {
 export function CurrencySheet({ value, onChange, onClose }: CurrencySheetProps): ReactNode {
   const [searchText, setSearchText] = useState('');
   const matches = CURRENCIES.filter(({ code, name }) =>
-    `${code} ${name}`.toLowerCase().includes(searchText.trim().toLowerCase()),
+    foldCaseAndAccents(`${code} ${name}`).includes(foldCaseAndAccents(searchText.trim())),
   );
   const selectedFirst = [
     ...matches.filter(({ code }) => code === value),

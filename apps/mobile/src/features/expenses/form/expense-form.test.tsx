@@ -1,10 +1,8 @@
 import { buildUpdateWrite } from '@all-one/sync/store';
 import { screen } from '@testing-library/react-native';
 import { buildBudget, buildExpense, renderExpenses } from '../../../../test/expense-records';
-import { getButton } from '../../../../test/interactions';
+import { getButton, getRadio } from '../../../../test/interactions';
 import { advanceTime, runAndFlush, TEST_EMAIL } from '../../../../test/render-app';
-
-const getRadio = (name) => screen.getByRole('radio', { name });
 
 function openForm(records, options) {
   return renderExpenses(records, { initialRoute: 'AddExpense', ...options });
@@ -40,7 +38,7 @@ it.each([
 it.each([
   { text: '0', message: 'Enter more than 0' },
   { text: '1e3', message: 'Enter an amount' },
-])('refuses the amount $text', async ({ text, message }) => {
+])('rejects the amount $text', async ({ text, message }) => {
   const { user } = await openForm();
 
   await enterFoodAmount(user, text);

@@ -27,7 +27,7 @@ it('shows the heaviest weight and the best estimated one-rep max', async () => {
   expect(screen.getByLabelText('120 kg estimated 1-rep max')).toBeOnTheScreen();
 });
 
-it('ignores an exercise whose session is gone', async () => {
+it('ignores an exercise whose session is deleted', async () => {
   const [, orphanWrite] = buildWorkout('2026-03-02', 'Legs', { Squat: [{ repCount: 50 }] });
 
   await renderSquatDetail(
