@@ -26,11 +26,8 @@ const BODY_SCHEMA = {
 };
 
 // Records are stored as JSON text, so they are inserted into the response without being parsed.
-function serializeResponse({ results, records, cursor, hasMore }: SyncOutput): string {
-  const recordsJson = records.map(
-    ({ path, dataJson }) => `{"path":${JSON.stringify(path)},"data":${dataJson}}`,
-  );
-  return `{"results":${JSON.stringify(results)},"records":[${recordsJson.join(',')}],"cursor":"${cursor}","hasMore":${hasMore}}`;
+function serializeResponse({ results, recordsJson, cursor, hasMore }: SyncOutput): string {
+  return `{"results":${JSON.stringify(results)},"records":${recordsJson},"cursor":"${cursor}","hasMore":${hasMore}}`;
 }
 
 export function registerSyncRoute(server: FastifyInstance, context: ServerContext): void {

@@ -1,4 +1,4 @@
-import type { MutationResult } from '@all-one/sync/protocol';
+import { formatRecordPath, type MutationResult } from '@all-one/sync/protocol';
 import { createUnauthorizedError } from '../auth/authenticate-request';
 import { consumeQuota } from '../rate-limits/rate-limits';
 import type { ServerContext } from '../server-context';
@@ -11,7 +11,6 @@ import {
   selectDataByPath,
   selectMutationResults,
   selectRecordPage,
-  type SerializedRecord,
 } from './sync-queries';
 
 export interface SyncInput {
@@ -22,7 +21,8 @@ export interface SyncInput {
 
 export interface SyncOutput {
   results: MutationResult[];
-  records: SerializedRecord[];
+  /** The JSON array of `{ path, data }`. */
+  recordsJson: string;
   cursor: string;
   hasMore: boolean;
 }
@@ -62,18 +62,18 @@ export function syncUser(
     const page = await selectRecordPage(transaction, uid, {
       afterVersion,
       maxVersion: user.version,
+      excludedPaths: ownKeys.map((key) => formatRecordPath(uid, key)),
     });
     await saveBatch(transaction, batch);
 
     const pageVersion = page.lastVersion ?? user.version;
     const hasMore = pageVersion < user.version;
-    const mutatedRecords = [...mutatedPaths].map((path) => ({
-      path,
-      dataJson: JSON.stringify(batch.dataByPath.get(path) ?? null),
-    }));
+    const mutatedRecordsJson = [...mutatedPaths].map((path) =>
+      JSON.stringify({ path, data: batch.dataByPath.get(path) ?? null }),
+    );
     return {
       results: batch.results,
-      records: [...mutatedRecords, ...page.records.filter(({ path }) => !mutatedPaths.has(path))],
+      recordsJson: `[${[...mutatedRecordsJson, page.recordsJson].filter(Boolean).join()}]`,
       cursor: formatCursor({
         syncEpoch: user.syncEpoch,
         version: hasMore ? pageVersion : batch.version,
