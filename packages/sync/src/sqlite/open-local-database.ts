@@ -31,6 +31,8 @@ export async function openLocalDatabase(options: LocalDatabaseOptions): Promise<
   await connection.executeScript(
     'PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
   );
+  // Up to 32 MiB. With the default of 2 MiB, each whole-history query reads its pages from disk again.
+  await connection.executeScript('PRAGMA cache_size = -32768');
   await applyMigrations(connection);
   await reindexRecords(connection);
 

@@ -51,7 +51,7 @@ export class SqliteRecordStorage implements RecordStorage {
     const source = buildQuerySource(collection, query);
     const direction = query.order === 'descending' ? 'DESC' : 'ASC';
     // SQLite folds the case of ASCII letters only, so text search and its limit run in JavaScript.
-    const sqlLimit = query.search ? NO_LIMIT : (query.limit ?? NO_LIMIT);
+    const sqlLimit = query.search?.text ? NO_LIMIT : (query.limit ?? NO_LIMIT);
     // One JSON array instead of a row per record: drivers copy each value to JavaScript separately.
     const { json } = await selectSingleRow<{ json: string | null }>(
       this.connection,
