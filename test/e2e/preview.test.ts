@@ -30,11 +30,18 @@ test.afterAll(async () => {
   await server.stop();
 });
 
+/** A time zone in which it is now about noon, so that no test spans midnight. */
+function findNoonTimeZone() {
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
 async function openApp(browser, path, credentials) {
   const page = await openPhonePage(browser, {
     previewUrl: preview.url,
     apiUrl: server.url,
     credentials,
+    timezoneId: findNoonTimeZone(),
   });
   await page.goto(path);
   return page;
