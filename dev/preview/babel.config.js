@@ -1,1 +1,0 @@
-module.exports = require('../../apps/mobile/babel.config');
